@@ -1,0 +1,30 @@
+import { z } from 'zod/v3';
+
+import { coupleIdSchema } from '../couple/coupleId';
+import { invitesUserFields } from '../invites/userFields';
+import { countSchema, idSchema, timestampSchema } from '../shared/primitives';
+import { collectionRevisionSchema } from '../shared/revision';
+import { GENDERS } from './profile';
+
+/** The fields with which the owner creates `users/{id}`. */
+export const newUserSchema = z.object({
+  id: idSchema,
+  email: z.string(),
+  displayName: z.string(),
+  birthYear: z.number().int(),
+  gender: z.enum(GENDERS),
+  createdAt: timestampSchema,
+});
+export type NewUser = z.infer<typeof newUserSchema>;
+
+export const userSchema = newUserSchema.extend({
+  /** Written by the owner, together with each saved or deleted suggestion. */
+  situationRequestsRevision: collectionRevisionSchema,
+  coupleId: coupleIdSchema.nullable().default(null),
+  /** Unlinked couples, most recent first. */
+  pastCoupleIds: z.array(coupleIdSchema).default([]),
+  /** Incremented by every server write, so that a late reply never replaces a newer snapshot. */
+  revision: countSchema.default(0),
+  ...invitesUserFields,
+});
+export type User = z.infer<typeof userSchema>;

@@ -1,0 +1,21 @@
+/** Firestore paths, shared by the app and the server. Plural names are collections. */
+export const paths = {
+  user: (userId: string): string => `users/${userId}`,
+  personalityResult: (userId: string): string => `users/${userId}/personalityResults/latest`,
+  situationRequests: (userId: string): string => `users/${userId}/situationRequests`,
+  blocks: (userId: string): string => `users/${userId}/blocks`,
+  usage: (userId: string): string => `usage/${userId}`,
+  deletedUser: (userId: string): string => `deletedUsers/${userId}`,
+  invites: (): string => 'invites',
+  couples: (): string => 'couples',
+  couple: (coupleId: string): string => `couples/${coupleId}`,
+  ruleProposals: (coupleId: string): string => `couples/${coupleId}/ruleProposals`,
+  quizRounds: (coupleId: string): string => `couples/${coupleId}/quizRounds`,
+  quizQuestions: (coupleId: string, roundId: string): string =>
+    `couples/${coupleId}/quizRounds/${roundId}/quizQuestions`,
+  quizAnswers: (coupleId: string, roundId: string): string =>
+    `couples/${coupleId}/quizRounds/${roundId}/quizAnswers`,
+  questionnaires: (coupleId: string): string => `couples/${coupleId}/questionnaires`,
+  questionnaireResponses: (coupleId: string): string =>
+    `couples/${coupleId}/questionnaireResponses`,
+};

@@ -1,0 +1,3 @@
+import type { CallableTable } from '../shared/callable';
+
+export const questionnaireCallables = {} as const satisfies CallableTable;

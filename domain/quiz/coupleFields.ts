@@ -1,0 +1,5 @@
+import { collectionRevisionSchema } from '../shared/revision';
+
+export const quizCoupleFields = {
+  quizRoundsRevision: collectionRevisionSchema,
+};

@@ -1,0 +1,8 @@
+import { setGlobalOptions } from 'firebase-functions/options';
+
+import { FUNCTIONS_REGION } from '@/domain/shared/callable';
+
+/** Per function; bounds the cost of a traffic spike. */
+export const MAX_INSTANCES = 20;
+
+setGlobalOptions({ region: FUNCTIONS_REGION, maxInstances: MAX_INSTANCES });
