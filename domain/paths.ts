@@ -3,10 +3,10 @@ export const paths = {
   user: (userId: string): string => `users/${userId}`,
   personalityResult: (userId: string): string => `users/${userId}/personalityResults/latest`,
   situationRequests: (userId: string): string => `users/${userId}/situationRequests`,
-  blocks: (userId: string): string => `users/${userId}/blocks`,
   usage: (userId: string): string => `usage/${userId}`,
   deletedUser: (userId: string): string => `deletedUsers/${userId}`,
   invites: (): string => 'invites',
+  blocks: (): string => 'blocks',
   couples: (): string => 'couples',
   couple: (coupleId: string): string => `couples/${coupleId}`,
   ruleProposals: (coupleId: string): string => `couples/${coupleId}/ruleProposals`,
@@ -16,6 +16,6 @@ export const paths = {
   quizAnswers: (coupleId: string, roundId: string): string =>
     `couples/${coupleId}/quizRounds/${roundId}/quizAnswers`,
   questionnaires: (coupleId: string): string => `couples/${coupleId}/questionnaires`,
-  questionnaireResponses: (coupleId: string): string =>
-    `couples/${coupleId}/questionnaireResponses`,
+  questionnaireResponses: (coupleId: string, questionnaireId: string): string =>
+    `couples/${coupleId}/questionnaires/${questionnaireId}/questionnaireResponses`,
 };

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import { coupleIdSchema } from '../couple/coupleId';
-import { invitesUserFields } from '../invites/userFields';
+import { outgoingInviteSchema } from '../invites/invite';
 import { countSchema, idSchema, timestampSchema } from '../shared/primitives';
 import { collectionRevisionSchema } from '../shared/revision';
 import { GENDERS } from './profile';
@@ -23,8 +23,8 @@ export const userSchema = newUserSchema.extend({
   coupleId: coupleIdSchema.nullable().default(null),
   /** Unlinked couples, most recent first. */
   pastCoupleIds: z.array(coupleIdSchema).default([]),
+  outgoingInvite: outgoingInviteSchema.nullable().default(null),
   /** Incremented by every server write, so that a late reply never replaces a newer snapshot. */
   revision: countSchema.default(0),
-  ...invitesUserFields,
 });
 export type User = z.infer<typeof userSchema>;

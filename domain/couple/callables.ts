@@ -1,6 +1,13 @@
+import { userSchema } from '../account/user';
 import type { CallableTable } from '../shared/callable';
+import { timestampSchema } from '../shared/primitives';
 import { coupleReplySchema, coupleRequestSchema } from './couple';
 
 export const coupleCallables = {
-  unlinkCouple: { request: coupleRequestSchema, reply: coupleReplySchema, refusals: [] },
+  unlinkCouple: {
+    /** `linkedAt` identifies the link, so that a late retry cannot end a later relink. */
+    request: coupleRequestSchema.extend({ linkedAt: timestampSchema }),
+    reply: coupleReplySchema.extend({ user: userSchema }),
+    refusals: [],
+  },
 } as const satisfies CallableTable;

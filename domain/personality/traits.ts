@@ -10,3 +10,6 @@ export const traitsSchema = z.object({
   stability: traitScoreSchema,
 });
 export type Traits = z.infer<typeof traitsSchema>;
+
+export const TRAITS = traitsSchema.keyof().options;
+export type Trait = keyof Traits;

@@ -9,3 +9,9 @@ export const householdSchema = z.object({
   includesChildren: z.boolean(),
 });
 export type Household = z.infer<typeof householdSchema>;
+
+export function isSameHousehold(first?: Household | null, second?: Household | null): boolean {
+  return (
+    first?.coupleKind === second?.coupleKind && first?.includesChildren === second?.includesChildren
+  );
+}

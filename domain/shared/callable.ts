@@ -1,4 +1,4 @@
-import type { z } from 'zod/v3';
+import { z } from 'zod/v3';
 
 export const FUNCTIONS_REGION = 'asia-northeast1';
 
@@ -22,3 +22,6 @@ export interface CallableDefinition {
 }
 
 export type CallableTable = Record<string, CallableDefinition>;
+
+/** A request or reply without fields. */
+export const emptySchema = z.object({});

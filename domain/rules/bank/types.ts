@@ -34,6 +34,8 @@ interface QuestionBase {
 export interface ChoiceQuestion extends QuestionBase {
   kind: 'choice';
   options: readonly QuestionOption[];
+  /** The answer appears on the housework map. */
+  isHouseworkTask?: true;
 }
 
 export interface TextQuestion extends QuestionBase {
