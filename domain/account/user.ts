@@ -28,3 +28,8 @@ export const userSchema = newUserSchema.extend({
   revision: countSchema.default(0),
 });
 export type User = z.infer<typeof userSchema>;
+
+/** The active couple, if any, and then the past ones. */
+export function getCoupleIds({ coupleId, pastCoupleIds }: User): string[] {
+  return coupleId ? [coupleId, ...pastCoupleIds] : pastCoupleIds;
+}

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { SITUATIONS, type SituationKind } from './definitions';
 import type { Suggestion } from './request';
 
-export type ModelReply = { safetyConcern: true } | Suggestion;
+export type ModelReply = Suggestion | 'safetyConcern';
 
 /** Models add emphasis, headings and tags despite the instructions; the app shows plain text. */
 function stripMarkup(text: string): string {
@@ -23,7 +23,7 @@ export function parseModelReply(content: string, kind: SituationKind): ModelRepl
     body: createPlainTextSchema(1, 2000),
   });
   const replySchema = z.union([
-    z.object({ safetyConcern: z.literal(true) }),
+    z.object({ safetyConcern: z.literal(true) }).transform(() => 'safetyConcern' as const),
     z.object({
       title: createPlainTextSchema(1, 200),
       summary: createPlainTextSchema(0, 2000),

@@ -4,9 +4,6 @@ import { languageSchema } from '../shared/language';
 import { countSchema, idSchema, timestampSchema } from '../shared/primitives';
 import { situationKindSchema } from './definitions';
 
-export const DAILY_SUGGESTION_LIMIT = 20;
-export const DAILY_ATTEMPT_LIMIT = 40;
-
 // Each layer outlasts the one that it waits for.
 export const MODEL_TIMEOUT_MS = 40_000;
 export const FUNCTION_TIMEOUT_MS = 60_000;
@@ -38,8 +35,8 @@ export const situationRequestSchema = z.object({
   suggestion: suggestionSchema.nullable(),
   saved: z.boolean(),
   createdAt: timestampSchema,
-  /** Absent until saved, which keeps unsaved requests out of the synced collection. */
-  revision: countSchema.default(0),
+  /** 0 until saved, which keeps unsaved requests out of the synced collection. */
+  revision: countSchema,
 });
 export type SituationRequest = z.infer<typeof situationRequestSchema>;
 

@@ -1,1 +1,2 @@
-export {};
+export { deleteAccount, onUserDelete } from './deleteAccount';
+export { getPrivateRecords } from './getPrivateRecords';

@@ -4,7 +4,7 @@ import { userSchema, type User } from '@/domain/account/user';
 import { paths } from '@/domain/paths';
 import { RefusalError } from '@/domain/refusal';
 
-import { getDatabase, readDocument } from '../shared/database';
+import { readDocument, writeDocument } from '../shared/database';
 
 export function readUser(transaction: Transaction, userId: string): Promise<User | null> {
   return readDocument(transaction, paths.user(userId), userSchema);
@@ -20,6 +20,6 @@ export async function requireUser(transaction: Transaction, userId: string): Pro
 /** Writes `user` with the next `revision` and returns what was written. */
 export function writeUser(transaction: Transaction, user: User): User {
   const nextUser = { ...user, revision: user.revision + 1 };
-  transaction.set(getDatabase().doc(paths.user(user.id)), nextUser);
+  writeDocument(transaction, paths.user(user.id), nextUser);
   return nextUser;
 }

@@ -4,16 +4,29 @@ import { coupleSchema, type Couple } from '@/domain/couple/couple';
 import { paths } from '@/domain/paths';
 import { RefusalError } from '@/domain/refusal';
 
-import { getDatabase, readDocument } from '../shared/database';
+import { getDatabase, readDocument, writeDocument } from '../shared/database';
 
 export function readCouple(transaction: Transaction, coupleId: string): Promise<Couple | null> {
   return readDocument(transaction, paths.couple(coupleId), coupleSchema);
 }
 
+/** Refuses unless `memberId` is or was a member of the couple `coupleId`. */
+export async function requireCouple(
+  transaction: Transaction,
+  coupleId: string,
+  memberId: string,
+): Promise<Couple> {
+  // Membership is checked before the read, so that a stranger cannot lock the document.
+  const isMember = coupleId.split('_').includes(memberId);
+  const couple = isMember ? await readCouple(transaction, coupleId) : null;
+  if (!couple) throw new RefusalError('notLinked');
+  return couple;
+}
+
 /** Writes `couple` with the next `revision` and returns what was written. */
 export function writeCouple(transaction: Transaction, couple: Couple): Couple {
   const nextCouple = { ...couple, revision: couple.revision + 1 };
-  transaction.set(getDatabase().doc(paths.couple(couple.id)), nextCouple);
+  writeDocument(transaction, paths.couple(couple.id), nextCouple);
   return nextCouple;
 }
 
@@ -24,10 +37,8 @@ export function runCoupleTransaction<Result>(
   operation: (transaction: Transaction, couple: Couple) => Result | Promise<Result>,
 ): Promise<Result> {
   return getDatabase().runTransaction(async (transaction) => {
-    // Checked before the read, so that a stranger cannot lock another couple's document.
-    if (!coupleId.split('_').includes(memberId)) throw new RefusalError('notLinked');
-    const couple = await readCouple(transaction, coupleId);
-    if (couple?.status !== 'active') throw new RefusalError('notLinked');
+    const couple = await requireCouple(transaction, coupleId, memberId);
+    if (couple.status !== 'active') throw new RefusalError('notLinked');
     return operation(transaction, couple);
   });
 }

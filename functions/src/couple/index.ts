@@ -1,1 +1,2 @@
-export {};
+export { onUserUpdate } from './onUserUpdate';
+export { unlinkCouple } from './unlinkCouple';

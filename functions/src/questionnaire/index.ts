@@ -1,1 +1,3 @@
-export {};
+export { cancelQuestionnaire } from './cancelQuestionnaire';
+export { startQuestionnaire } from './startQuestionnaire';
+export { submitQuestionnaire } from './submitQuestionnaire';

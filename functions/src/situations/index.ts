@@ -1,1 +1,2 @@
-export {};
+export { deleteSituationRequests } from './deleteSituationRequests';
+export { generateSuggestion } from './generateSuggestion';

@@ -1,0 +1,13 @@
+import type { Query } from 'firebase-admin/firestore';
+
+import { paths } from '@/domain/paths';
+
+import { getDatabase } from '../shared/database';
+
+export function getBlockPath(blockerId: string, blockedId: string): string {
+  return `${paths.blocks()}/${blockerId}_${blockedId}`;
+}
+
+export function queryBlocks(role: 'blockerId' | 'blockedId', userId: string): Query {
+  return getDatabase().collection(paths.blocks()).where(role, '==', userId);
+}

@@ -1,0 +1,10 @@
+import { deleteDocuments } from '../shared/database';
+import { queryBlocks } from './blockDocument';
+import { querySentInvites } from './inviteDocument';
+
+/** Invites addressed to the user stay: a change would tell their senders about the account. */
+export async function purgeInvitesAndBlocks(userId: string): Promise<void> {
+  await deleteDocuments(querySentInvites(userId));
+  await deleteDocuments(queryBlocks('blockerId', userId));
+  await deleteDocuments(queryBlocks('blockedId', userId));
+}

@@ -1,0 +1,86 @@
+import { isEqual } from 'es-toolkit';
+
+import { paths } from '@/domain/paths';
+import { RefusalError } from '@/domain/refusal';
+import { DAY_MS } from '@/domain/shared/time';
+import { reserveAllowance, settleAllowance } from '@/domain/situations/allowance';
+import type { ModelReply } from '@/domain/situations/modelReply';
+import {
+  getRequestDeadline,
+  situationRequestSchema,
+  type SituationRequest,
+} from '@/domain/situations/request';
+
+import { readUsage, writeUsage } from '../account/usageDocument';
+import { requireUser } from '../account/userDocument';
+import {
+  deleteDocument,
+  getDatabase,
+  readDocument,
+  updateDocument,
+  writeDocument,
+} from '../shared/database';
+
+const UNSAVED_LIFETIME_MS = 30 * DAY_MS;
+
+function getRequestPath({ userId, id }: SituationRequest): string {
+  return `${paths.situationRequests(userId)}/${id}`;
+}
+
+function hasSameContent(first: SituationRequest, second: SituationRequest): boolean {
+  return (
+    first.kind === second.kind &&
+    first.language === second.language &&
+    isEqual(first.inputs, second.inputs)
+  );
+}
+
+/** Stores the pending `request` and reserves allowance. On a retry, returns the stored request. */
+export function reserveRequest(request: SituationRequest): Promise<SituationRequest | null> {
+  const path = getRequestPath(request);
+  return getDatabase().runTransaction(async (transaction) => {
+    const [storedRequest, usage] = await Promise.all([
+      readDocument(transaction, path, situationRequestSchema),
+      readUsage(transaction, request.userId),
+      requireUser(transaction, request.userId),
+    ]);
+    if (!storedRequest) {
+      writeUsage(transaction, request.userId, reserveAllowance(usage, request));
+      const expiresAt = new Date(request.createdAt + UNSAVED_LIFETIME_MS);
+      writeDocument(transaction, path, { ...request, expiresAt });
+      return null;
+    }
+    if (!hasSameContent(storedRequest, request)) throw new RefusalError('idConflict');
+    if (storedRequest.status === 'pending' && Date.now() > getRequestDeadline(storedRequest)) {
+      updateDocument<SituationRequest>(transaction, path, { status: 'failed' });
+      return { ...storedRequest, status: 'failed' };
+    }
+    return storedRequest;
+  });
+}
+
+/** Stores the model's `reply`, which is null after a failure. A safety concern deletes the request. */
+export function settleRequest(
+  request: SituationRequest,
+  reply: ModelReply | null,
+): Promise<SituationRequest> {
+  const path = getRequestPath(request);
+  const suggestion = reply === 'safetyConcern' ? null : reply;
+  const result = { status: suggestion ? 'succeeded' : 'failed', suggestion } as const;
+  return getDatabase().runTransaction(async (transaction) => {
+    // The request or the account may have been deleted during the call; neither is recreated.
+    const [storedRequest, usage] = await Promise.all([
+      readDocument(transaction, path, situationRequestSchema),
+      readUsage(transaction, request.userId),
+      requireUser(transaction, request.userId),
+    ]);
+    writeUsage(
+      transaction,
+      request.userId,
+      settleAllowance(usage, request.id, suggestion !== null),
+    );
+    if (reply === 'safetyConcern') deleteDocument(transaction, path);
+    else if (storedRequest) updateDocument<SituationRequest>(transaction, path, result);
+    return { ...request, ...result };
+  });
+}
