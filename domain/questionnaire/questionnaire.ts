@@ -40,3 +40,10 @@ export function getQuestionnaireStage(
   if (summary.status === 'revealed') return 'revealed';
   return summary.submittedIds.includes(userId) ? 'waiting' : 'answering';
 }
+
+export function isUsersQuestionnaireTurn(
+  summaries: QuestionnaireSummary[],
+  userId: string,
+): boolean {
+  return summaries.some((summary) => getQuestionnaireStage(summary, userId) === 'answering');
+}

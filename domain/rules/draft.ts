@@ -4,7 +4,7 @@ import { countSchema, idSchema } from '../shared/primitives';
 import { isBlankAnswer, trimAnswer } from './answerValidation';
 import { buildItem, sortItems } from './buildItems';
 import type { Household } from './household';
-import type { RuleAnswer, RuleItem } from './item';
+import { indexByKey, type RuleAnswer, type RuleItem } from './item';
 import {
   isSameRuleSet,
   ruleSetSchema,
@@ -55,6 +55,16 @@ export function createDraftFromProposal(
   return { ...createDraft(proposal, baseVersion), counterToId };
 }
 
+export function unskipQuestion<Answers extends AnswerSet>(
+  answers: Answers,
+  questionId: string,
+): Answers {
+  return {
+    ...answers,
+    skippedQuestionIds: answers.skippedQuestionIds.filter((id) => id !== questionId),
+  };
+}
+
 /** Adds or replaces the item with `answer.key`, which also ends a skip of that question. */
 export function setAnswer<Answers extends AnswerSet>(
   answers: Answers,
@@ -64,11 +74,10 @@ export function setAnswer<Answers extends AnswerSet>(
   const hasKey = ({ key }: RuleAnswer): boolean => key === answer.key;
   const newItem = buildItem(answer, agreedItems.find(hasKey) ?? answers.items.find(hasKey));
   return {
-    ...answers,
+    ...unskipQuestion(answers, answer.key),
     items: answers.items.some(hasKey)
       ? answers.items.map((item) => (hasKey(item) ? newItem : item))
       : [...answers.items, newItem],
-    skippedQuestionIds: answers.skippedQuestionIds.filter((id) => id !== answer.key),
   };
 }
 
@@ -99,4 +108,17 @@ export function finalizeRuleSet(ruleSet: RuleSet): RuleSet {
 export function hasUnsentChanges(draft: RuleDraft): boolean {
   const content = finalizeRuleSet(draft);
   return draft.base ? !isSameRuleSet(content, draft.base) : content.items.length > 0;
+}
+
+/** Puts `answers` into `draft`. A skip applies only to a question that the draft has not answered. */
+export function addAnswers(draft: RuleDraft, answers: AnswerSet): RuleDraft {
+  const answeredDraft = finalizeItems(answers.items).reduce(
+    (content, item) => setAnswer(content, item, draft.base?.items),
+    draft,
+  );
+  const itemsByKey = indexByKey(answeredDraft.items);
+  return skipQuestions(
+    answeredDraft,
+    answers.skippedQuestionIds.filter((id) => !itemsByKey.has(id)),
+  );
 }

@@ -1,22 +1,38 @@
 import { isValidAnswer, MAX_RULE_COUNT } from './answerValidation';
-import { finalizeRuleSet, type RuleDraft } from './draft';
+import { finalizeItems, finalizeRuleSet, type AnswerSet, type RuleDraft } from './draft';
 import { findOpenRequiredQuestion } from './progress';
 import { isSameRuleSet } from './proposal';
 import type { Topic } from './topics';
 
 export interface DraftProblem {
-  code: 'invalidAnswer' | 'requiredUnanswered' | 'noItems' | 'tooManyItems' | 'noChanges';
+  code:
+    | 'proposalPending'
+    | 'invalidAnswer'
+    | 'requiredUnanswered'
+    | 'noItems'
+    | 'tooManyItems'
+    | 'noChanges';
   /** The card at which the problem is fixed. */
   target?: { key: string; topic: Topic };
 }
 
+export function findInvalidAnswer({ items }: AnswerSet): DraftProblem | null {
+  const item = finalizeItems(items).find((candidate) => !isValidAnswer(candidate));
+  return item ? { code: 'invalidAnswer', target: { key: item.key, topic: item.topic } } : null;
+}
+
 /** The first reason why `draft` cannot be submitted, or null. */
-export function findDraftProblem(draft: RuleDraft): DraftProblem | null {
-  const content = finalizeRuleSet(draft);
-  const invalidItem = content.items.find((item) => !isValidAnswer(item));
-  if (invalidItem) {
-    return { code: 'invalidAnswer', target: { key: invalidItem.key, topic: invalidItem.topic } };
+export function findDraftProblem(
+  draft: RuleDraft,
+  pendingProposalId?: string,
+): DraftProblem | null {
+  // A counter-proposal replaces the pending proposal, and a retry is the pending proposal.
+  if (pendingProposalId && ![draft.counterToId, draft.submissionId].includes(pendingProposalId)) {
+    return { code: 'proposalPending' };
   }
+  const content = finalizeRuleSet(draft);
+  const invalidAnswer = findInvalidAnswer(draft);
+  if (invalidAnswer) return invalidAnswer;
   const question = findOpenRequiredQuestion(content);
   if (question) {
     return { code: 'requiredUnanswered', target: { key: question.id, topic: question.topic } };

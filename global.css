@@ -1,0 +1,13 @@
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+html {
+  background-color: theme('colors.canvas');
+  color-scheme: dark;
+}
+
+:focus-visible {
+  outline: 2px solid theme('colors.text');
+  outline-offset: 2px;
+}

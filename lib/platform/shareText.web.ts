@@ -1,0 +1,4 @@
+export async function shareText(message: string): Promise<'shared' | 'copied'> {
+  await navigator.clipboard.writeText(message);
+  return 'copied';
+}

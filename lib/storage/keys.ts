@@ -1,0 +1,10 @@
+export const LANGUAGE_KEY = 'koyubi/language';
+export const IDENTITY_KEY = 'koyubi/identity';
+export const USER_DATA_PREFIX = 'koyubi/users/';
+
+/** A forced sign-out wipes `cache` and keeps `drafts`. */
+export type StorageArea = 'cache' | 'drafts';
+
+export function getAreaPrefix(userId: string, area: StorageArea): string {
+  return `${USER_DATA_PREFIX}${userId}/${area}/`;
+}

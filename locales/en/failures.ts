@@ -1,0 +1,47 @@
+export const failures = {
+  unreachable:
+    "We couldn't reach Koyubi. What you entered is kept; check your connection and try again.",
+  unexpected: "That didn't work. What you entered is kept; please try again.",
+  wrongCredentials: 'The e-mail address or password is incorrect.',
+  emailUnavailable: "This address can't be used here. Check it, or try signing in with it.",
+  weakPassword: 'Choose a longer or less common password.',
+  tooManyAttempts: 'Too many attempts. Wait a few minutes and try again.',
+  signedOut: 'Your sign-in has ended. Sign in again to pick up any drafts.',
+  recentSignInRequired: 'For your safety, enter your password again.',
+  invalidRequest: "We couldn't accept this. What you entered is kept; check it, or update the app.",
+  requestTooLarge: "This is too large to send. It's kept here; shorten it and try again.",
+  profileMissing: "We couldn't find your profile. Sign out and sign in again.",
+  notLinked: 'You two are no longer linked.',
+  idConflict:
+    'Something changed since your last attempt. What you entered is kept; check it and send it again.',
+  contention: 'Another change came in at the same moment. Please try again.',
+  emailUnverified: 'Confirm your e-mail address first.',
+  selfInvite: "That's your own address. Enter your partner's.",
+  alreadyLinked: "You're already linked with a partner.",
+  invitePending: 'You already have an invite waiting. Cancel it to send another.',
+  inviteLimit: "You've sent today's 10 invites. You can send more from {{resetTime}}.",
+  inviteUnavailable: 'This invite is no longer available. Ask for a new one.',
+  inviteExpired: 'This invite has expired. Ask for a new one.',
+  proposalPending:
+    'Another proposal is waiting for a decision. Your draft is kept, and you can send it once that one is decided.',
+  noItems: 'Add at least one rule first.',
+  noChanges: "This wouldn't change anything. Edit a rule first.",
+  requiredUnanswered:
+    'Some required questions are still open. Your draft is kept; answer or skip them, or update the app.',
+  proposalNotPending: 'This proposal has already been decided or withdrawn.',
+  proposalSuperseded:
+    "This proposal was based on older rules, so it can't be approved. Reopen it as a draft to bring it up to date.",
+  notReviewer: 'Only your partner can decide on your proposal.',
+  notProposer: 'Only the person who made a proposal can withdraw it.',
+  questionnaireOpen: 'This topic has already been started.',
+  questionnaireClosed: 'This topic was cancelled or has already been compared.',
+  alreadySubmitted: "You've already submitted, and that can't be changed.",
+  roundOpen: 'A round is already under way.',
+  roundClosed: 'This round has ended or was cancelled.',
+  roundNotAnswering: "You can answer once you've both written your questions.",
+  ownQuestion: "You can't answer your own question.",
+  answerLocked: "You've already answered this one. Reopen the quiz to continue.",
+  suggestionLimit:
+    "You've reached today's limit of 20 suggestions. You can ask again from {{resetTime}}.",
+  safetyConcern: 'Your safety comes first. Please see the help page.',
+};

@@ -1,0 +1,11 @@
+export const home = {
+  title: 'Home',
+  greetings: {
+    morning: 'Good morning, {{name}}',
+    afternoon: 'Good afternoon, {{name}}',
+    evening: 'Good evening, {{name}}',
+  },
+  locked: 'Opens once you link',
+  situationsHint: 'Dates, gifts and making up',
+  personalityHint: 'Your five traits, side by side',
+};

@@ -1,0 +1,27 @@
+export const invites = {
+  title: 'Partner link',
+  linkWithPartner: 'Link with your partner',
+  linkBenefit: 'Linking opens your shared rules and the quiz.',
+  partnerEmail: "Partner's e-mail address",
+  partnerEmailHint: "They don't need an account yet. The invite waits for 7 days.",
+  send: 'Send invite',
+  waiting: 'Invite sent',
+  waitingHelp:
+    "It waits in Koyubi for {{email}} until {{date}}. We don't send an e-mail, so let them know yourself.",
+  shareMessage:
+    "I've invited you on Koyubi, an app for agreeing on our life together. Sign in with {{email}} to accept.",
+  cancel: 'Cancel invite',
+  expired: 'Your last invite has expired. You can send it again.',
+  invitedBy: '{{name}} invited you',
+  invitedByHelp: "It's from the confirmed address {{email}}. Accept only if that's your partner's.",
+  accept: 'Accept',
+  decline: 'Decline',
+  declineTitle: 'Decline this invite?',
+  declineHelp: "The sender won't be told.",
+  confirmDecline: 'Decline invite',
+  block: 'Block this person',
+  blocked: 'Blocked people',
+  unblock: 'Unblock',
+  noneBlocked: "You haven't blocked anyone",
+  noneBlockedHelp: 'When you decline an invite, you can block its sender. They are never told.',
+};

@@ -1,0 +1,17 @@
+export const validation = {
+  required: 'Please fill this in.',
+  tooLong: 'Use {{max, number}} characters or fewer.',
+  choiceRequired: 'Choose one.',
+  emailFormat: 'Enter a full address, such as name@example.com.',
+  passwordTooShort: 'Use at least {{min}} characters.',
+  birthYearFormat: 'Enter the year in four digits, such as 1993.',
+  birthYearRange: 'Koyubi is for ages 18 to 100. Enter a year from {{min}} to {{max}}.',
+  ageFormat: 'Enter one age, such as 30.',
+  ageRange: 'Enter an age from {{min}} to {{max}}.',
+  yenFormat: 'Enter one amount in yen, such as 5,000.',
+  yenRange: 'Enter an amount from ¥0 to ¥{{max, number}}.',
+  dateFormat: 'Choose a day.',
+  dateInPast: 'Choose today or a later day.',
+  duplicateChoice: 'This is the same as another choice.',
+  correctChoiceRequired: 'Tap the circle beside the correct choice.',
+};

@@ -1,0 +1,13 @@
+import type { Messages } from '../en';
+
+export const home: Messages['home'] = {
+  title: 'ホーム',
+  greetings: {
+    morning: 'おはようございます、\n{{name}}さん',
+    afternoon: 'こんにちは、\n{{name}}さん',
+    evening: 'こんばんは、\n{{name}}さん',
+  },
+  locked: '連携すると使えます',
+  situationsHint: 'デート、贈り物、仲直り',
+  personalityHint: '5つの特性を見比べる',
+};

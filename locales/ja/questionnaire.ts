@@ -1,0 +1,42 @@
+import type { Messages } from '../en';
+
+export const questionnaire: Messages['questionnaire'] = {
+  title: '別々に答える',
+  tagline: 'それぞれ答えてから、見せ合います。',
+  help: '同じテーマの質問に、それぞれひとりで答えます。ふたりとも答え終わると、お互いの回答が並んで表示されます。',
+  stages: {
+    notStarted: 'まだ始めていません',
+    answering: '回答できます',
+    waiting: 'パートナーを待っています',
+    revealed: '答え合わせができます',
+  },
+  start: '回答を始める',
+  privacy: 'ふたりとも答え終わると、あなたの回答が{{name}}さんに表示されます。',
+  finish: '回答を終える',
+  finishTitle: '回答を送信しますか？',
+  finishHelp: '{{total}}問中{{done}}問に回答しました。送信後は変更できません。',
+  confirmFinish: '回答を送信する',
+  shareMessage: '「こゆび」で質問に答えました。あなたも答えたら、答え合わせができるよ。',
+  cancel: 'このテーマを中止',
+  cancelTitle: 'このテーマを中止しますか？',
+  cancelHelp: '送信済みの回答は、相手に表示されないまま削除されます。いつでもやり直せます。',
+  confirmCancel: '中止して回答を削除する',
+  agreement: '{{total}}問中{{matches}}問で一致',
+  agreementHelp:
+    'ここで選んだ回答は下書きに入り、同じ質問の回答を置き換えます。承認されるまで、ルールは変わりません。',
+  addMatches: '一致した回答を下書きに入れる',
+  matchesAdded: '一致した回答は、下書きに入っています。',
+  differences: '話し合いたいこと',
+  matches: '一致したこと',
+  noAnswer: '回答なし',
+  settle: '下書きに入れる回答',
+  settlements: {
+    own: '自分の回答',
+    partner: '相手の回答',
+    new: '新しい案',
+  },
+  openDraft: '下書きを開く',
+  runAgain: 'このテーマをやり直す',
+  runAgainTitle: 'このテーマにもう一度答えますか？',
+  runAgainHelp: '今の答え合わせは、ふたりとも見られなくなります。下書きはそのまま残ります。',
+};
