@@ -1,0 +1,108 @@
+import { useEffect, useId, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Keyboard, TextInput, View, type TextInputProps } from 'react-native';
+
+import { colors } from '@/constants/colors';
+import { countCharacters } from '@/domain/shared/text';
+
+import { FieldError } from './FieldError';
+import { useScrollControls } from './screen/ScrollArea';
+import { Caption, Text, useTextClass } from './Text';
+
+/** The counter appears once this share of the limit is used. */
+const COUNTER_THRESHOLD = 0.8;
+
+export interface TextFieldProps extends Omit<
+  TextInputProps,
+  'value' | 'maxLength' | 'onBlur' | 'onFocus'
+> {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** Shown in a counter. Text is never cut. */
+  maxCharacters?: number;
+  onFocus?: () => void;
+  onBlur?: () => void;
+  /** Controls placed beside the input. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  inputRef?: Ref<TextInput>;
+}
+
+function getBorderClass(hasError: boolean, isFocused: boolean): string {
+  if (hasError) return 'border-danger';
+  return isFocused ? 'border-thread' : 'border-outline';
+}
+
+/** Uncontrolled, because a controlled value breaks Japanese input on iOS. Change `key` to reset it. */
+export function TextField({
+  label,
+  hint,
+  error,
+  maxCharacters,
+  onFocus,
+  onBlur,
+  onChangeText,
+  leading,
+  trailing,
+  inputRef,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const errorId = useId();
+  const containerRef = useRef<View>(null);
+  const textClass = useTextClass('body');
+  const { reveal } = useScrollControls();
+  const [isFocused, setIsFocused] = useState(false);
+  const [initialText] = useState(inputProps.defaultValue ?? '');
+  const [characterCount, setCharacterCount] = useState(() => countCharacters(initialText.trim()));
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    if (Keyboard.isVisible()) reveal(containerRef.current);
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      reveal(containerRef.current),
+    );
+    return () => subscription.remove();
+  }, [isFocused, reveal]);
+
+  return (
+    <View ref={containerRef} collapsable={false} className="gap-2">
+      <Text variant="caption">{label}</Text>
+      <View className="flex-row items-center gap-2">
+        {leading}
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          aria-describedby={error ? errorId : undefined}
+          placeholderTextColor={colors.muted}
+          selectionColor={colors.thread}
+          keyboardAppearance="dark"
+          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          className={`min-w-0 flex-1 rounded-field border bg-surface px-4 py-3 text-text ${textClass} ${getBorderClass(Boolean(error), isFocused)} ${inputProps.multiline ? 'max-h-textarea-max min-h-textarea' : 'min-h-control'}`}
+          {...inputProps}
+          defaultValue={initialText}
+          onChangeText={(text) => {
+            if (maxCharacters) setCharacterCount(countCharacters(text.trim()));
+            onChangeText?.(text);
+          }}
+          onFocus={() => {
+            setIsFocused(true);
+            onFocus?.();
+          }}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur?.();
+          }}
+        />
+        {trailing}
+      </View>
+      <FieldError id={errorId} message={error} />
+      {hint && !error ? <Caption>{hint}</Caption> : null}
+      {maxCharacters !== undefined && characterCount >= maxCharacters * COUNTER_THRESHOLD && (
+        <Caption color={characterCount > maxCharacters ? 'danger' : 'muted'} className="text-right">
+          {characterCount} / {maxCharacters}
+        </Caption>
+      )}
+    </View>
+  );
+}
