@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+import { FeatureStack } from '@/components/shared/screen/FeatureStack';
+
+export const unstable_settings = { anchor: 'index' };
+
+export default function QuizLayout(): ReactNode {
+  return <FeatureStack tone="quiz" />;
+}

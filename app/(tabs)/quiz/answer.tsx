@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+
+import { CoupleGate } from '@/components/couple/CoupleGate';
+import { GuessScreen } from '@/components/quiz/GuessScreen';
+import { OpenRoundGate } from '@/components/quiz/OpenRoundGate';
+
+export default function QuizAnswerRoute(): ReactNode {
+  return (
+    <CoupleGate feature="quiz">
+      <OpenRoundGate stage="answering">{(round) => <GuessScreen round={round} />}</OpenRoundGate>
+    </CoupleGate>
+  );
+}

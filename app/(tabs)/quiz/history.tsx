@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { CoupleGate } from '@/components/couple/CoupleGate';
+import { PastRoundsScreen } from '@/components/quiz/PastRoundsScreen';
+
+export default function PastRoundsRoute(): ReactNode {
+  return (
+    <CoupleGate feature="quiz">
+      <PastRoundsScreen />
+    </CoupleGate>
+  );
+}

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { CoupleGate } from '@/components/couple/CoupleGate';
+import { QuizScreen } from '@/components/quiz/QuizScreen';
+
+export default function QuizRoute(): ReactNode {
+  return (
+    <CoupleGate feature="quiz" isRoot>
+      <QuizScreen />
+    </CoupleGate>
+  );
+}

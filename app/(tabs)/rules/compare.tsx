@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { CoupleGate } from '@/components/couple/CoupleGate';
+import { CompareScreen } from '@/components/rules/history/CompareScreen';
+
+export default function CompareRoute(): ReactNode {
+  return (
+    <CoupleGate feature="rules">
+      <CompareScreen />
+    </CoupleGate>
+  );
+}

@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { CoupleGate } from '@/components/couple/CoupleGate';
+import { ProposalScreen } from '@/components/rules/review/ProposalScreen';
+
+export default function ProposalRoute(): ReactNode {
+  const { proposalId } = useLocalSearchParams<{ proposalId: string }>();
+  return (
+    <CoupleGate feature="rules">
+      <ProposalScreen proposalId={proposalId} />
+    </CoupleGate>
+  );
+}

@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { CoupleGate } from '@/components/couple/CoupleGate';
+import { VersionScreen } from '@/components/rules/history/VersionScreen';
+
+export default function VersionRoute(): ReactNode {
+  const { versionNo } = useLocalSearchParams<{ versionNo: string }>();
+  return (
+    <CoupleGate feature="rules">
+      <VersionScreen versionNo={Number(versionNo)} />
+    </CoupleGate>
+  );
+}

@@ -1,0 +1,21 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HelpCard } from '@/components/safety/HelpCard';
+import { Screen } from '@/components/shared/screen/Screen';
+import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { SituationForm } from '@/components/situations/SituationForm';
+import { situationKindSchema } from '@/domain/situations/definitions';
+
+export default function SituationFormRoute(): ReactNode {
+  const { t } = useTranslation();
+  const kind = situationKindSchema.safeParse(useLocalSearchParams().kind).data;
+  if (!kind) return <NotFoundScreen />;
+  return (
+    <Screen showsAd title={t(`situations.kinds.${kind}.title`)} contentKey={kind}>
+      {kind === 'reconcile' && <HelpCard />}
+      <SituationForm kind={kind} />
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+
+import { Card } from '../shared/Card';
+import { IconBox, type IconName } from '../shared/Icon';
+import { Caption, Text } from '../shared/Text';
+
+interface FeatureTileProps {
+  tone: ColorName;
+  icon: IconName;
+  title: string;
+  status: string;
+  onPress: () => void;
+}
+
+export function FeatureTile({ tone, icon, title, status, onPress }: FeatureTileProps): ReactNode {
+  return (
+    <Card tone={tone} onPress={onPress} className="grow basis-2/5">
+      <IconBox name={icon} color={tone} />
+      <View className="gap-1 pt-1">
+        <Text variant="strong">{title}</Text>
+        <Caption>{status}</Caption>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,64 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { DraftProblem } from '@/domain/rules/draftValidation';
+
+import { Card } from '../../shared/Card';
+import { Icon } from '../../shared/Icon';
+import { useScrollControls } from '../../shared/screen/ScrollArea';
+import { Caption, Text } from '../../shared/Text';
+
+interface AnswerCardFrameProps {
+  title: string;
+  /** Shown in place of `children` while collapsed. */
+  summary: string;
+  isAnswered: boolean;
+  isExpanded: boolean;
+  onToggle: () => void;
+  /** Each new problem scrolls the card into view. */
+  problem?: DraftProblem;
+  children: ReactNode;
+}
+
+export function AnswerCardFrame({
+  title,
+  summary,
+  isAnswered,
+  isExpanded,
+  onToggle,
+  problem,
+  children,
+}: AnswerCardFrameProps): ReactNode {
+  const containerRef = useRef<View>(null);
+  const { reveal } = useScrollControls();
+  const isOpen = isExpanded || problem !== undefined;
+  useEffect(() => {
+    if (problem) reveal(containerRef.current);
+  }, [problem, reveal]);
+
+  return (
+    <View ref={containerRef} collapsable={false}>
+      <Card groupLabel={title}>
+        <Pressable
+          role="button"
+          aria-expanded={isOpen}
+          onPress={onToggle}
+          className="-m-3 min-h-touch gap-2 p-3 active:opacity-70"
+        >
+          <View className="flex-row items-center gap-2">
+            <Icon
+              name={isAnswered ? 'checkmark-circle' : 'ellipse-outline'}
+              color={isAnswered ? 'success' : 'muted'}
+            />
+            <Text variant="strong" className="flex-1">
+              {title}
+            </Text>
+            <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="muted" size="small" />
+          </View>
+          {!isOpen && <Caption numberOfLines={3}>{summary}</Caption>}
+        </Pressable>
+        {isOpen && children}
+      </Card>
+    </View>
+  );
+}

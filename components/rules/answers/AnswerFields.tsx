@@ -1,0 +1,117 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getMaxLength, validateAnswer } from '@/domain/rules/answerValidation';
+import type { RuleAnswer, Translation } from '@/domain/rules/item';
+import { detectLanguage, getOtherLanguage } from '@/domain/shared/language';
+import type { ValidationIssue } from '@/domain/shared/validation';
+
+import { Button } from '../../shared/Button';
+import { useIssueMessage } from '../../shared/form/useIssueMessage';
+import { TextField, type TextFieldProps } from '../../shared/TextField';
+
+interface AnswerTextFieldProps extends TextFieldProps {
+  issue?: ValidationIssue;
+  showsAllIssues: boolean;
+}
+
+/** As in every form, an issue shows after blur or a submit, and an empty field only after a submit. */
+function AnswerTextField({
+  issue,
+  showsAllIssues,
+  ...fieldProps
+}: AnswerTextFieldProps): ReactNode {
+  const [isBlurred, setIsBlurred] = useState(false);
+  const getIssueMessage = useIssueMessage();
+  const isIssueShown = showsAllIssues || (isBlurred && issue?.message !== 'required');
+  return (
+    <TextField
+      {...fieldProps}
+      error={isIssueShown ? getIssueMessage(issue) : undefined}
+      onBlur={() => setIsBlurred(true)}
+    />
+  );
+}
+
+interface AnswerFieldsProps {
+  answer: RuleAnswer;
+  bodyLabel: string;
+  showsAllIssues: boolean;
+  onChange: (answer: RuleAnswer) => void;
+}
+
+/** The typed parts of an answer, and their optional wording in the other language. */
+export function AnswerFields({
+  answer,
+  bodyLabel,
+  showsAllIssues,
+  onChange,
+}: AnswerFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const issues = validateAnswer(answer);
+  const hasTitle = answer.source === 'custom';
+  const titleProps = { showsAllIssues, maxCharacters: getMaxLength(answer, 'title') };
+  const bodyProps = {
+    showsAllIssues,
+    maxCharacters: getMaxLength(answer, 'body'),
+    multiline: true,
+  };
+
+  const translation = answer.translation ?? {
+    language: getOtherLanguage(detectLanguage(answer.body)),
+    title: '',
+    body: '',
+  };
+  const language = t(`common.languages.${translation.language}`);
+  const changeTranslation = (changes: Partial<Translation>): void =>
+    onChange({ ...answer, translation: { ...translation, ...changes } });
+
+  return (
+    <>
+      {hasTitle && (
+        <AnswerTextField
+          {...titleProps}
+          label={t('rules.editor.ruleTitle')}
+          defaultValue={answer.title}
+          issue={issues.title}
+          onChangeText={(title) => onChange({ ...answer, title })}
+        />
+      )}
+      <AnswerTextField
+        {...bodyProps}
+        label={bodyLabel}
+        defaultValue={answer.body}
+        issue={issues.body}
+        onChangeText={(body) => onChange({ ...answer, body })}
+      />
+      {!answer.translation && answer.body.trim() !== '' && (
+        <Button
+          variant="link"
+          icon="language-outline"
+          className="self-start"
+          label={t('rules.editor.addTranslation', { language })}
+          onPress={() => changeTranslation({})}
+        />
+      )}
+      {answer.translation && hasTitle && (
+        <AnswerTextField
+          {...titleProps}
+          label={t('rules.editor.translatedTitle', { language })}
+          defaultValue={translation.title}
+          issue={issues.translatedTitle}
+          onChangeText={(title) => changeTranslation({ title })}
+        />
+      )}
+      {answer.translation && (
+        <AnswerTextField
+          {...bodyProps}
+          label={t('rules.editor.translatedBody', { language })}
+          hint={t('rules.editor.translationHint')}
+          defaultValue={translation.body}
+          issue={issues.translatedBody}
+          onChangeText={(body) => changeTranslation({ body })}
+        />
+      )}
+    </>
+  );
+}

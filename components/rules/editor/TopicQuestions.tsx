@@ -1,0 +1,96 @@
+import { randomUUID } from 'expo-crypto';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_RULE_COUNT } from '@/domain/rules/answerValidation';
+import { findQuestion } from '@/domain/rules/bank';
+import { createBlankAnswer } from '@/domain/rules/buildItems';
+import { setAnswer, skipQuestions, type RuleDraft } from '@/domain/rules/draft';
+import type { DraftProblem } from '@/domain/rules/draftValidation';
+import { isHouseworkTask } from '@/domain/rules/houseworkMap';
+import { getOpenQuestions, getVisibleQuestions } from '@/domain/rules/progress';
+import type { Topic } from '@/domain/rules/topics';
+import { useDraftSelector, type DraftHandle } from '@/lib/stores/core/draftHandle';
+
+import { Button } from '../../shared/Button';
+import { Notice } from '../../shared/Notice';
+import { Section } from '../../shared/Section';
+import { useAnswerEditor } from '../answers/AnswerEditorContext';
+import { QuestionCard } from '../answers/QuestionCard';
+import { HouseworkMap } from '../HouseworkMap';
+import { useRuleLabels } from '../useRuleLabels';
+import { CustomRuleCard } from './CustomRuleCard';
+
+interface TopicProps {
+  draft: DraftHandle<RuleDraft>;
+  topic: Topic;
+}
+
+function DraftHouseworkMap(): ReactNode {
+  const tasks = useDraftSelector(useAnswerEditor(), ({ items }) => items.filter(isHouseworkTask));
+  return <HouseworkMap items={tasks} />;
+}
+
+/** Renders nothing once every question of the topic is answered or skipped. */
+export function SkipTopicButton({
+  draft,
+  topic,
+  onSkip,
+}: TopicProps & { onSkip?: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const openIds = useDraftSelector(draft, (content) =>
+    getOpenQuestions(content, topic).map(({ id }) => id),
+  );
+  if (openIds.length === 0) return null;
+
+  function skipOpenQuestions(): void {
+    draft.update((content) => skipQuestions(content, openIds));
+    onSkip?.();
+  }
+
+  return <Button variant="link" label={t('rules.editor.skipRest')} onPress={skipOpenQuestions} />;
+}
+
+export function TopicQuestions({
+  draft,
+  topic,
+  problem,
+}: TopicProps & { problem: DraftProblem | null }): ReactNode {
+  const { t } = useTranslation();
+  const title = useRuleLabels().getTopicLabel(topic, useAnswerEditor().household);
+  const questions = useDraftSelector(draft, (content) => getVisibleQuestions(content, topic));
+  const customKeys = useDraftSelector(draft, ({ items }) =>
+    items.filter((item) => item.topic === topic && !findQuestion(item.key)).map(({ key }) => key),
+  );
+  const isFull = useDraftSelector(draft, ({ items }) => items.length >= MAX_RULE_COUNT);
+  const getProblem = (key: string): DraftProblem | undefined =>
+    problem?.target?.key === key ? problem : undefined;
+
+  function addCustomRule(): void {
+    draft.update((content) =>
+      setAnswer(content, createBlankAnswer({ key: randomUUID(), topic, source: 'custom' })),
+    );
+  }
+
+  return (
+    <Section title={title}>
+      {questions.map((question) => (
+        <QuestionCard key={question.id} question={question} problem={getProblem(question.id)} />
+      ))}
+      {customKeys.map((key) => (
+        <CustomRuleCard key={key} itemKey={key} problem={getProblem(key)} />
+      ))}
+      {isFull ? (
+        <Notice message={t('rules.editor.problems.tooManyItems', { max: MAX_RULE_COUNT })} />
+      ) : (
+        <Button
+          variant="secondary"
+          icon="add"
+          label={t('rules.editor.addCustomRule')}
+          onPress={addCustomRule}
+        />
+      )}
+      {topic === 'housework' && <DraftHouseworkMap />}
+    </Section>
+  );
+}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createDraftFromProposal, hasUnsentChanges } from '@/domain/rules/draft';
+import type { RuleProposal } from '@/domain/rules/proposal';
+import { useDeviceSelector } from '@/lib/stores/core/deviceStore';
+import { ruleDrafts } from '@/lib/stores/ruleDraftStore';
+import { useVersion } from '@/lib/stores/rulesStore';
+
+import { Button } from '../../shared/Button';
+import { ConfirmButton } from '../../shared/overlays/ConfirmButton';
+
+/** Opens `proposal` in the editor, asking first if that would replace unsent work. */
+export function EditProposalButton({
+  proposal,
+  label,
+}: {
+  proposal: RuleProposal;
+  label: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { id, coupleId, baseVersionNo } = proposal;
+  const baseVersion = useVersion(coupleId, baseVersionNo);
+  const hasOtherDraft = useDeviceSelector(
+    ruleDrafts,
+    coupleId,
+    (draft) => draft !== null && draft.counterToId !== id && hasUnsentChanges(draft),
+  );
+  const buttonProps = { label, variant: 'secondary', className: 'grow' } as const;
+
+  function openEditor(): void {
+    if (baseVersion.status !== 'ready') return;
+    const isAlreadyDrafted = ruleDrafts.get(coupleId)?.counterToId === id;
+    if (!isAlreadyDrafted)
+      ruleDrafts.set(coupleId, createDraftFromProposal(proposal, baseVersion.value));
+    router.push('/rules/edit');
+  }
+
+  const isLoaded = baseVersion.status === 'ready' && hasOtherDraft !== undefined;
+  if (!isLoaded || !hasOtherDraft)
+    return <Button {...buttonProps} isDisabled={!isLoaded} onPress={openEditor} />;
+  return (
+    <ConfirmButton
+      {...buttonProps}
+      title={t('rules.editor.replaceTitle')}
+      message={t('rules.editor.replaceHelp')}
+      confirmLabel={t('rules.editor.confirmReplace')}
+      isDestructive
+      worksOffline
+      onConfirm={openEditor}
+    />
+  );
+}

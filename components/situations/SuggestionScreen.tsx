@@ -1,0 +1,48 @@
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { forgetRequest, requestSuggestion } from '@/lib/stores/situationsStore';
+
+import { HelpCard } from '../safety/HelpCard';
+import { SafetyConcernScreen } from '../safety/SafetyConcernScreen';
+import { LoadingIndicator } from '../shared/LoadBoundary';
+import { FallbackScreen, Screen } from '../shared/screen/Screen';
+import { ConsentCard } from './ConsentCard';
+import { SuggestionFailure } from './SuggestionFailure';
+import { SuggestionResult } from './SuggestionResult';
+import { useSuggestionView } from './useSuggestionView';
+
+export function SuggestionScreen({ requestId }: { requestId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { state, kind, query } = useSuggestionView(requestId);
+  const isFlagged = state.status === 'failed' && state.failure === 'safetyConcern';
+
+  // Flagged text stays in memory only while the user can still dismiss the concern.
+  const forgetFlaggedText = useEffectEvent(() => {
+    if (isFlagged) forgetRequest(requestId);
+  });
+  useEffect(() => () => forgetFlaggedText(), []);
+
+  const title = t('situations.suggestion');
+  if (state.status === 'unknown') return <FallbackScreen title={title} state={state.lookup} />;
+  if (isFlagged && query) {
+    return (
+      <SafetyConcernScreen
+        onDismiss={() => requestSuggestion({ ...query, isSafetyConcernDismissed: true })}
+      />
+    );
+  }
+  return (
+    <Screen title={title} contentKey={state.status} showsAd={state.status !== 'needsConsent'}>
+      {state.status === 'needsConsent' && query && <ConsentCard query={query} />}
+      {state.status === 'pending' && <LoadingIndicator label={t('situations.thinking')} />}
+      {state.status === 'succeeded' && (
+        <SuggestionResult request={state.request} suggestion={state.suggestion} query={query} />
+      )}
+      {state.status === 'failed' && kind && (
+        <SuggestionFailure kind={kind} failure={state.failure} query={query} />
+      )}
+      {kind === 'reconcile' && <HelpCard />}
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Caption } from '@/components/shared/Text';
+
+export function PlaceholderAd(): ReactNode {
+  return (
+    <View
+      testID="ad-banner"
+      className="min-h-control items-center justify-center border-t border-divider bg-canvas"
+    >
+      <Caption>Ad placeholder</Caption>
+    </View>
+  );
+}

@@ -1,0 +1,12 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { provideServices } from '@/lib/services';
+
+import { connectEmulators } from './client/connectEmulators';
+import { DevRoot } from './client/DevRoot';
+import { PlaceholderAd } from './client/PlaceholderAd';
+
+provideServices({ AdBanner: PlaceholderAd, configureFirebase: connectEmulators });
+registerRootComponent(DevRoot);
