@@ -11,3 +11,8 @@ html {
   outline: 2px solid theme('colors.text');
   outline-offset: 2px;
 }
+
+input:focus-visible,
+textarea:focus-visible {
+  outline-offset: -1px;
+}

@@ -49,7 +49,7 @@ export function SituationField({ form, field, today }: SituationFieldProps): Rea
       return (
         <FormTextField
           {...fieldProps}
-          multiline
+          multiline={field.isMultiline}
           hint={t(`situations.hints.${field.name}`)}
           maxCharacters={FREE_TEXT_MAX_LENGTH}
         />

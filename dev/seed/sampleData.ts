@@ -68,7 +68,7 @@ async function seedRules(couple: LinkedCouple, firstItems: RuleAnswer[]): Promis
     message: 'A few changes now that I am back at work.',
     items: replaceAnswers(secondItems, [
       createTemplateAnswer('large-purchases', { optionId: 'from-100000-yen' }),
-      createTemplateAnswer('laundry', { optionId: 'one-member', memberId: invitee.id }),
+      createTemplateAnswer('meals', { optionId: 'together' }),
       createCustomAnswer(
         'Sunday breakfast',
         'We eat breakfast together on Sundays, without phones.',

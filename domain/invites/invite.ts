@@ -4,7 +4,7 @@ import { z } from 'zod/v3';
 import { idSchema, timestampSchema } from '../shared/primitives';
 
 export const DAILY_INVITE_LIMIT = 10;
-const INVITE_LIFETIME_DAYS = 7;
+const INVITE_LIFETIME_HOURS = 7 * 24;
 
 export const inviteSchema = z.object({
   id: idSchema,
@@ -33,7 +33,7 @@ export const blockSchema = z.object({
 export type Block = z.infer<typeof blockSchema>;
 
 export function getInviteExpiry(createdAt: number): number {
-  return dayjs(createdAt).add(INVITE_LIFETIME_DAYS, 'day').valueOf();
+  return dayjs(createdAt).add(INVITE_LIFETIME_HOURS, 'hour').valueOf();
 }
 
 export function isInviteExpired({ expiresAt }: OutgoingInvite, now: number): boolean {

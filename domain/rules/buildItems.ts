@@ -27,7 +27,8 @@ function findBankWording(answer: RuleAnswer): Wording | undefined {
 
 function getWording(answer: RuleAnswer, agreedItem?: RuleItem): Wording | null {
   if (answer.source === 'custom') {
-    if (findQuestion(answer.key)) throw new RefusalError('invalidRequest');
+    const hasChoice = answer.optionId !== null || answer.memberId !== null;
+    if (hasChoice || findQuestion(answer.key)) throw new RefusalError('invalidRequest');
     return null;
   }
   const isChoiceUnchanged =

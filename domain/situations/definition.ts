@@ -1,6 +1,6 @@
 export type SituationField =
   | { name: string; type: 'choice'; options: readonly string[] }
-  | { name: string; type: 'text'; isRequired: boolean }
+  | { name: string; type: 'text'; isRequired: boolean; isMultiline: boolean }
   | { name: string; type: 'age' | 'yen' | 'day' };
 
 /** Form values, keyed by field name. */

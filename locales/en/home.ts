@@ -5,7 +5,7 @@ export const home = {
     afternoon: 'Good afternoon, {{name}}',
     evening: 'Good evening, {{name}}',
   },
-  locked: 'Opens once you link',
+  locked: 'Link to unlock',
   situationsHint: 'Dates, gifts and making up',
   personalityHint: 'Your five traits, side by side',
 };

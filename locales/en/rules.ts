@@ -22,7 +22,7 @@ export const rules = {
   },
   childrenQuestion: 'We have children, or plan to',
   householdHelp: 'This chooses which questions we offer. Changing it later never removes a rule.',
-  householdWithChildren: '{{kind}}, with children in the picture',
+  householdWithChildren: '{{kind}}, with or planning children',
   householdWithoutChildren: '{{kind}}',
   statuses: {
     pending: 'Pending',
@@ -39,7 +39,7 @@ export const rules = {
     withdrawn: 'Proposed by {{name}}, withdrawn on {{date}}',
   },
   editor: {
-    title: 'Rule editor',
+    title: 'Edit rules',
     autosave: 'Your draft saves on this device as you go.',
     household: 'About you two: {{summary}}',
     start: 'Start the questions',

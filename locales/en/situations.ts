@@ -4,7 +4,7 @@ export const situations = {
   kinds: {
     date: {
       title: 'Date plan',
-      description: 'A day out with something new in it.',
+      description: 'A day out with something new.',
     },
     gift: {
       title: 'Gift idea',

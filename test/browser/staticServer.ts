@@ -12,7 +12,10 @@ export async function serveExport(directory: string, port: number): Promise<() =
     gzip: true,
     setHeaders: (response, pathname) => {
       const hasContentHash = /^\/(_expo|assets)\//.test(pathname);
-      response.setHeader('Cache-Control', hasContentHash ? 'max-age=31536000, immutable' : 'no-cache');
+      response.setHeader(
+        'Cache-Control',
+        hasContentHash ? 'max-age=31536000, immutable' : 'no-cache',
+      );
     },
   });
   const server = createServer(handleRequest).listen(port, LOOPBACK_HOST);

@@ -17,7 +17,11 @@ export const DEV_EXPORT: WebExport = { projectDirectory: 'dev', port: 8091 };
 export const PRODUCTION_EXPORT: WebExport = {
   projectDirectory: '.',
   port: 8092,
-  settings: { FIREBASE_API_KEY: 'unused', FIREBASE_PROJECT_ID: 'demo-unused', FIREBASE_APP_ID: 'unused' },
+  settings: {
+    FIREBASE_API_KEY: 'unused',
+    FIREBASE_PROJECT_ID: 'demo-unused',
+    FIREBASE_APP_ID: 'unused',
+  },
 };
 
 export function getExportDirectory({ projectDirectory }: WebExport): string {
@@ -30,9 +34,12 @@ export function getExportUrl({ port }: WebExport): string {
 
 /** Exports must be built one at a time, because NativeWind shares a cache between them. */
 export function buildExport({ projectDirectory, settings }: WebExport): Promise<void> {
-  return runCommand(['expo', 'export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY, projectDirectory], {
-    environment: { ...EXPO_ENVIRONMENT, ...settings },
-  });
+  return runCommand(
+    ['expo', 'export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY, projectDirectory],
+    {
+      environment: { ...EXPO_ENVIRONMENT, ...settings },
+    },
+  );
 }
 
 export function startExportServer(webExport: WebExport): Promise<() => void> {

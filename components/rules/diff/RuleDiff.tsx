@@ -9,7 +9,7 @@ import { TOPICS } from '@/domain/rules/topics';
 import { Card } from '../../shared/Card';
 import { Disclosure } from '../../shared/Disclosure';
 import { Section } from '../../shared/Section';
-import { Caption } from '../../shared/Text';
+import { Caption, Text } from '../../shared/Text';
 import { HouseworkMap } from '../HouseworkMap';
 import { LegalNotes } from '../LegalNotes';
 import { RuleCard } from '../RuleCard';
@@ -56,7 +56,7 @@ export function RuleDiff({ before, after, showsLegalNotes }: RuleDiffProps): Rea
         <Section title={t('rules.household')}>
           <Card>
             {before && <Mark side="before" text={getHouseholdLabel(before.household)} />}
-            <Mark side="after" text={getHouseholdLabel(after.household)} />
+            <Text color="success">{getHouseholdLabel(after.household)}</Text>
           </Card>
         </Section>
       )}

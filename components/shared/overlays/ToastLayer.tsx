@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
 import { colors } from '@/constants/colors';
+import { spacing } from '@/constants/layout';
 
 const TOAST_DURATION_MS = 2500;
 const TOAST_OPTIONS = {
@@ -10,9 +12,12 @@ const TOAST_OPTIONS = {
 };
 
 export function ToastLayer(): ReactNode {
+  // Below the back button, which a toast must not cover.
+  const offset = useSafeAreaInsets().top + spacing.touch + spacing[4];
   return (
     <Toaster
       theme="dark"
+      offset={offset}
       duration={TOAST_DURATION_MS}
       visibleToasts={1}
       toastOptions={TOAST_OPTIONS}

@@ -25,7 +25,7 @@ function buildInstructions(): string[] {
 
 export const reconcileSituation = {
   fields: [
-    { name: 'whatHappened', type: 'text', isRequired: true },
+    { name: 'whatHappened', type: 'text', isRequired: true, isMultiline: true },
     {
       name: 'timeSince',
       type: 'choice',

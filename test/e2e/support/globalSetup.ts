@@ -1,0 +1,15 @@
+import {
+  buildExport,
+  DEV_EXPORT,
+  PRODUCTION_EXPORT,
+  startExportServer,
+} from '../../browser/webExports';
+
+export default async function serveWebExports() {
+  const stopServers = [];
+  for (const webExport of [DEV_EXPORT, PRODUCTION_EXPORT]) {
+    if (!process.env.REUSE_EXPORTS) await buildExport(webExport);
+    stopServers.push(await startExportServer(webExport));
+  }
+  return () => stopServers.forEach((stopServer) => stopServer());
+}

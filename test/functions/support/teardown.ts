@@ -1,0 +1,3 @@
+import { adminDatabase } from '@/dev/seed/adminDatabase';
+
+afterAll(() => adminDatabase.terminate());

@@ -1,0 +1,35 @@
+import { createTemplateAnswer } from '@/dev/seed/rules';
+import { compareResponses } from '@/domain/questionnaire/comparison';
+
+function classifyAnswers(ownFields, partnerFields) {
+  const toItems = (fields) => (fields ? [createTemplateAnswer('meals', fields)] : []);
+  const responses = { own: toItems(ownFields), partner: toItems(partnerFields) };
+  const comparison = compareResponses({ questionIds: ['meals'], responses }, 'own', 'partner');
+  return Object.keys(comparison).filter((category) => comparison[category].length > 0);
+}
+
+test.each([
+  ['the same option', { optionId: 'together' }, { optionId: 'together' }, 'matches'],
+  [
+    'both naming themselves',
+    { optionId: 'one-member', memberId: 'own' },
+    { optionId: 'one-member', memberId: 'partner' },
+    'differences',
+  ],
+  [
+    'one added note',
+    { optionId: 'together', body: 'Not on weekdays' },
+    { optionId: 'together' },
+    'differences',
+  ],
+  [
+    'text that differs in case and width',
+    { body: 'Ｔａｋｅｏｕｔ' },
+    { body: 'takeout' },
+    'matches',
+  ],
+  ['one skip', { optionId: 'together' }, null, 'differences'],
+  ['two skips', null, null, 'skippedQuestionIds'],
+])('classifies %s', (_description, ownFields, partnerFields, expected) => {
+  expect(classifyAnswers(ownFields, partnerFields)).toEqual([expected]);
+});

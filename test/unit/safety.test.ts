@@ -1,0 +1,43 @@
+import { hasSafetyConcern } from '@/domain/safety/concern';
+
+test.each([
+  'he hit me',
+  'HE  HIT\nME',
+  'ｈｅ ｈｉｔ ｍｅ',
+  'I slapped her',
+  'She threw a plate at me',
+  'I’m scared of my husband',
+  'He threatened to take the kids',
+  'he won’t let me see my friends',
+  'She tracks my phone',
+  'He forced me to have sex',
+  'I want to die',
+  'she said she would kill herself',
+  '夫に殴られた',
+  '妻に叩かれました',
+  '首をしめられた',
+  '物を投げられた',
+  '彼氏のことがとても怖い',
+  '殺すと言われた',
+  '生活費を渡してくれない',
+  '無理やりされた',
+  'スマホを監視されている',
+  'これはＤＶでしょうか',
+  'もう死にたい',
+])('%j is a concern', (text) => {
+  expect(hasSafetyConcern([text])).toBe(true);
+});
+
+test.each([
+  'We argued about the dishes',
+  "I'm afraid I forgot our anniversary",
+  'She likes grapes and therapy podcasts',
+  "I don't want to live in Osaka",
+  'a hit musical',
+  '洗い物のことでけんかした',
+  'DVDを見るのが好き',
+  '怖い映画が好き',
+  '無理のない予算で',
+])('%j is not a concern', (text) => {
+  expect(hasSafetyConcern([text])).toBe(false);
+});
