@@ -1,6 +1,6 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const i18next = require('eslint-plugin-i18next');
-const { defineConfig, globalIgnores } = require('eslint/config');
 
 const PRODUCT_FILES = ['{app,components,constants,domain,functions/src,lib,locales}/**/*.{ts,tsx}'];
 

@@ -1,8 +1,8 @@
 import '@expo/metro-runtime';
 
+import { provideServices } from '@/lib/services';
 import { registerRootComponent } from 'expo';
 
-import { provideServices } from '@/lib/services';
 
 import { connectEmulators } from './client/connectEmulators';
 import { DevRoot } from './client/DevRoot';

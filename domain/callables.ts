@@ -5,11 +5,11 @@ import { coupleCallables } from './couple/callables';
 import { invitesCallables } from './invites/callables';
 import { questionnaireCallables } from './questionnaire/callables';
 import { quizCallables } from './quiz/callables';
+import type { RefusalReason } from './refusal';
 import { reviewDateCallables } from './reviewDate/callables';
 import { rulesCallables } from './rules/callables';
-import { situationsCallables } from './situations/callables';
-import type { RefusalReason } from './refusal';
 import { COMMON_REFUSALS } from './shared/callable';
+import { situationsCallables } from './situations/callables';
 
 /** Each callable's request, reply and refusal reasons. The server and the app derive from it. */
 export const callables = {

@@ -9,9 +9,9 @@ import {
 } from '@/domain/account/credentials';
 import { prepareSignIn } from '@/lib/stores/accountStore';
 
+import { EmailField, PasswordField } from './CredentialFields';
 import { ActionButton } from '../shared/action/ActionButton';
 import { useValidatedForm } from '../shared/form/useValidatedForm';
-import { EmailField, PasswordField } from './CredentialFields';
 
 interface CredentialsFormProps {
   submitLabel: string;

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { passwordFormSchema } from '@/domain/account/credentials';
 import { deleteAccount } from '@/lib/stores/accountStore';
 
+import { PasswordField } from './CredentialFields';
 import { ActionButton } from '../shared/action/ActionButton';
 import { useValidatedForm } from '../shared/form/useValidatedForm';
 import { showToast } from '../shared/overlays/overlayHost';
-import { PasswordField } from './CredentialFields';
 
 export function DeleteAccountForm(): ReactNode {
   const { t } = useTranslation();

@@ -8,12 +8,12 @@ import { createReady, useUnavailable } from '@/lib/stores/core/loadable';
 import { useCouple } from '@/lib/stores/coupleStore';
 import { useUser } from '@/lib/stores/userStore';
 
+import { CoupleContext, useCoupleView } from './CoupleContext';
+import { PastCouples, type CoupleFeature } from './PastCouples';
 import { Button } from '../shared/Button';
 import { FallbackScreen, Screen } from '../shared/screen/Screen';
 import type { FrameProps } from '../shared/screen/ScreenFrame';
 import { StatusCard } from '../shared/StatusCard';
-import { CoupleContext, useCoupleView } from './CoupleContext';
-import { PastCouples, type CoupleFeature } from './PastCouples';
 
 interface CoupleGateProps extends FrameProps {
   feature: CoupleFeature;

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useStorageFault, type DeviceStore } from '@/lib/stores/core/deviceStore';
 
-import { Notice } from '../shared/Notice';
 import { useCoupleContext } from './CoupleContext';
+import { Notice } from '../shared/Notice';
 
 /** Tells the writer of a draft that it is not saved, or that the couple was unlinked. */
 export function DraftNotices<Draft>({

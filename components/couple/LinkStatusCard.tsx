@@ -8,6 +8,7 @@ import { useIncomingInvites } from '@/lib/stores/invitesStore';
 import { useLanguage } from '@/lib/stores/languageStore';
 import { useIdentity } from '@/lib/stores/sessionStore';
 
+import { useCoupleContext } from './CoupleContext';
 import { VerificationCard } from '../account/VerificationCard';
 import { usePendingInvite } from '../invites/OutgoingInviteCard';
 import { Card } from '../shared/Card';
@@ -15,7 +16,6 @@ import { IconBox } from '../shared/Icon';
 import { NavigationCard } from '../shared/NavigationCard';
 import { SpringEntrance } from '../shared/SpringEntrance';
 import { Caption, Text } from '../shared/Text';
-import { useCoupleContext } from './CoupleContext';
 
 export function LinkedCard(): ReactNode {
   const { t } = useTranslation();

@@ -7,9 +7,9 @@ import { useCouple } from '@/lib/stores/coupleStore';
 import { useLanguage } from '@/lib/stores/languageStore';
 import { useUser } from '@/lib/stores/userStore';
 
+import { useCoupleView } from './CoupleContext';
 import { NavigationCard } from '../shared/NavigationCard';
 import { Section } from '../shared/Section';
-import { useCoupleView } from './CoupleContext';
 
 export type CoupleFeature = 'rules' | 'quiz';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useActiveCouple } from '@/lib/stores/coupleStore';
 import { sendCommand } from '@/lib/stores/sendCommand';
 
-import { ConfirmButton } from '../shared/overlays/ConfirmButton';
 import { useCoupleView } from './CoupleContext';
+import { ConfirmButton } from '../shared/overlays/ConfirmButton';
 
 /** Renders nothing for a solo user. */
 export function UnlinkButton(): ReactNode {

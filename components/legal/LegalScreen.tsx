@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { settings } from '@/lib/settings';
 
+import type { LegalPage } from './LegalLinks';
 import { Screen } from '../shared/screen/Screen';
 import { Section } from '../shared/Section';
 import { Text } from '../shared/Text';
-import type { LegalPage } from './LegalLinks';
 
 export function LegalScreen({ page }: { page: LegalPage }): ReactNode {
   const { t } = useTranslation();

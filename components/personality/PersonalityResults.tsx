@@ -10,14 +10,14 @@ import { useActiveCouple } from '@/lib/stores/coupleStore';
 import { savePersonalityAnswers } from '@/lib/stores/personalityStore';
 import { useUser } from '@/lib/stores/userStore';
 
+import { CompatibilityCard } from './CompatibilityCard';
+import { RadarChart, SeriesKey, type ChartSeries } from './RadarChart';
 import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
 import { Notice } from '../shared/Notice';
 import { ConfirmButton } from '../shared/overlays/ConfirmButton';
 import { Section } from '../shared/Section';
 import { Caption, Text } from '../shared/Text';
-import { CompatibilityCard } from './CompatibilityCard';
-import { RadarChart, SeriesKey, type ChartSeries } from './RadarChart';
 
 function TraitCard({ trait, series }: { trait: Trait; series: ChartSeries[] }): ReactNode {
   const { t } = useTranslation();

@@ -13,6 +13,7 @@ import {
   submitQuestionnaire,
 } from '@/lib/stores/questionnaireStore';
 
+import { CancelQuestionnaireButton } from './CancelQuestionnaireButton';
 import { useCoupleContext } from '../couple/CoupleContext';
 import { DraftNotices } from '../couple/DraftNotices';
 import { AnswerEditorContext } from '../rules/answers/AnswerEditorContext';
@@ -21,7 +22,6 @@ import { useAction } from '../shared/action/useAction';
 import { Button } from '../shared/Button';
 import { ConfirmDialog } from '../shared/overlays/ConfirmDialog';
 import { Screen } from '../shared/screen/Screen';
-import { CancelQuestionnaireButton } from './CancelQuestionnaireButton';
 
 const NO_ANSWERS: AnswerSet = { items: [], skippedQuestionIds: [] };
 

@@ -10,6 +10,7 @@ import { useDraftSelector, type DraftHandle } from '@/lib/stores/core/draftHandl
 import { startQuestionnaire } from '@/lib/stores/questionnaireStore';
 import { ruleDrafts } from '@/lib/stores/ruleDraftStore';
 
+import { DifferenceCard } from './DifferenceCard';
 import { useCoupleContext } from '../couple/CoupleContext';
 import { DraftNotices } from '../couple/DraftNotices';
 import { AnswerEditorContext } from '../rules/answers/AnswerEditorContext';
@@ -23,7 +24,6 @@ import { Screen } from '../shared/screen/Screen';
 import { Section } from '../shared/Section';
 import { SpringEntrance } from '../shared/SpringEntrance';
 import { StatusCard } from '../shared/StatusCard';
-import { DifferenceCard } from './DifferenceCard';
 
 interface ComparisonScreenProps {
   title: string;

@@ -7,16 +7,16 @@ import { useUnavailable } from '@/lib/stores/core/loadable';
 import { useDocument } from '@/lib/stores/core/useCollection';
 import { questionnaires } from '@/lib/stores/questionnaireStore';
 
+import { AnswerScreen } from './AnswerScreen';
+import { CancelQuestionnaireButton } from './CancelQuestionnaireButton';
+import { ComparisonScreen } from './ComparisonScreen';
+import { StartScreen } from './StartScreen';
 import { useCoupleContext } from '../couple/CoupleContext';
 import { RuleDraftGate } from '../rules/editor/RuleDraftGate';
 import { useRuleLabels } from '../rules/useRuleLabels';
 import { FallbackScreen, Screen } from '../shared/screen/Screen';
 import { ShareButton } from '../shared/ShareButton';
 import { StatusCard } from '../shared/StatusCard';
-import { AnswerScreen } from './AnswerScreen';
-import { CancelQuestionnaireButton } from './CancelQuestionnaireButton';
-import { ComparisonScreen } from './ComparisonScreen';
-import { StartScreen } from './StartScreen';
 
 export function QuestionnaireScreen({ topic }: { topic: Topic }): ReactNode {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import type { Household } from '@/domain/rules/household';
 import type { Topic } from '@/domain/rules/topics';
 import { startQuestionnaire } from '@/lib/stores/questionnaireStore';
 
+import { useKnownHousehold } from './useKnownHousehold';
 import { useCoupleContext } from '../couple/CoupleContext';
 import { HouseholdFields } from '../rules/HouseholdFields';
 import { useRuleLabels } from '../rules/useRuleLabels';
@@ -13,7 +14,6 @@ import { useAction } from '../shared/action/useAction';
 import { useRequestId } from '../shared/action/useRequestId';
 import { Notice } from '../shared/Notice';
 import { Screen } from '../shared/screen/Screen';
-import { useKnownHousehold } from './useKnownHousehold';
 
 function StartButton({ topic, household }: { topic: Topic; household: Household }): ReactNode {
   const { t } = useTranslation();

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { getQuestionnaireStage } from '@/domain/questionnaire/questionnaire';
 import { TOPICS, type Topic } from '@/domain/rules/topics';
 
+import { useKnownHousehold } from './useKnownHousehold';
 import { useCoupleContext } from '../couple/CoupleContext';
 import { useRuleLabels } from '../rules/useRuleLabels';
 import type { IconName } from '../shared/Icon';
 import { NavigationCard } from '../shared/NavigationCard';
 import { Screen } from '../shared/screen/Screen';
 import { Section } from '../shared/Section';
-import { useKnownHousehold } from './useKnownHousehold';
 
 const TOPIC_ICONS: Record<Topic, IconName> = {
   money: 'wallet-outline',

@@ -6,10 +6,12 @@ import { getGuesserText } from '@/domain/quiz/prompt';
 import type { PartnerQuestion } from '@/domain/quiz/question';
 import type { QuizRound } from '@/domain/quiz/round';
 import { playSuccessHaptic } from '@/lib/platform/haptics';
-import { usePartnerQuestions } from '@/lib/stores/quizStore';
 import { useLanguage } from '@/lib/stores/languageStore';
+import { usePartnerQuestions } from '@/lib/stores/quizStore';
 import { sendCommand } from '@/lib/stores/sendCommand';
 
+import { ChoiceOutcome } from './ChoiceOutcome';
+import { QuestionHeading } from './QuestionHeading';
 import { useCoupleContext } from '../couple/CoupleContext';
 import { FailureNotice } from '../shared/action/ActionButton';
 import { useAction } from '../shared/action/useAction';
@@ -21,8 +23,6 @@ import { Screen } from '../shared/screen/Screen';
 import { SpringEntrance } from '../shared/SpringEntrance';
 import { Text } from '../shared/Text';
 import { useAnnouncement } from '../shared/useAnnouncement';
-import { ChoiceOutcome } from './ChoiceOutcome';
-import { QuestionHeading } from './QuestionHeading';
 
 function Verdict({ isRight }: { isRight: boolean }): ReactNode {
   const { t } = useTranslation();

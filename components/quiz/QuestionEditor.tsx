@@ -14,6 +14,7 @@ import {
 } from '@/domain/quiz/question';
 import { useLanguage } from '@/lib/stores/languageStore';
 
+import { QuestionHeading } from './QuestionHeading';
 import { Button, IconButton } from '../shared/Button';
 import { Card } from '../shared/Card';
 import { FormControl } from '../shared/form/FormControl';
@@ -21,7 +22,6 @@ import { FormTextField } from '../shared/form/FormTextField';
 import type { Form } from '../shared/form/useValidatedForm';
 import { Icon } from '../shared/Icon';
 import { Selectable } from '../shared/Selectable';
-import { QuestionHeading } from './QuestionHeading';
 
 function CorrectChoiceMark({
   number,

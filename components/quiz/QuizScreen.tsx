@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getQuizStage, type QuizStage } from '@/domain/quiz/stage';
 import { cancelQuizRound, startQuizRound } from '@/lib/stores/quizStore';
 
+import { RoundSteps } from './RoundSteps';
 import { useCoupleContext } from '../couple/CoupleContext';
 import { ActionButton } from '../shared/action/ActionButton';
 import { useAction } from '../shared/action/useAction';
@@ -16,7 +17,6 @@ import { ConfirmButton } from '../shared/overlays/ConfirmButton';
 import { Screen } from '../shared/screen/Screen';
 import { ShareButton } from '../shared/ShareButton';
 import { StatusCard } from '../shared/StatusCard';
-import { RoundSteps } from './RoundSteps';
 
 const STAGE_ICONS: Record<QuizStage, IconName> = {
   notStarted: 'chatbubbles-outline',

@@ -10,6 +10,7 @@ import { useUnavailable } from '@/lib/stores/core/loadable';
 import { useLanguage } from '@/lib/stores/languageStore';
 import { useQuizRound } from '@/lib/stores/quizStore';
 
+import { ChoiceOutcome } from './ChoiceOutcome';
 import { useCoupleContext } from '../couple/CoupleContext';
 import { Card } from '../shared/Card';
 import { Quote } from '../shared/Quote';
@@ -17,7 +18,6 @@ import { FallbackScreen, Screen } from '../shared/screen/Screen';
 import { Section } from '../shared/Section';
 import { SpringEntrance } from '../shared/SpringEntrance';
 import { Caption, Text } from '../shared/Text';
-import { ChoiceOutcome } from './ChoiceOutcome';
 
 function Score({ name, score }: { name: string; score: number | null }): ReactNode {
   const { t } = useTranslation();

@@ -7,13 +7,13 @@ import type { QuizRound } from '@/domain/quiz/round';
 import { useDeviceSelector } from '@/lib/stores/core/deviceStore';
 import { quizDrafts, submitQuizQuestions } from '@/lib/stores/quizStore';
 
+import { QuestionEditor } from './QuestionEditor';
 import { useCoupleContext } from '../couple/CoupleContext';
 import { DraftNotices } from '../couple/DraftNotices';
 import { ActionButton } from '../shared/action/ActionButton';
 import { useValidatedForm } from '../shared/form/useValidatedForm';
 import { Notice } from '../shared/Notice';
 import { FallbackScreen, Screen } from '../shared/screen/Screen';
-import { QuestionEditor } from './QuestionEditor';
 
 function getInitialQuestions(round: QuizRound): QuestionInput[] {
   const draft = quizDrafts.get(round.coupleId);

@@ -6,10 +6,10 @@ import { getTint, type ColorName } from '@/constants/colors';
 import { createHouseworkMap, isHouseworkTask } from '@/domain/rules/houseworkMap';
 import type { RuleItem } from '@/domain/rules/item';
 
+import { useRuleLabels } from './useRuleLabels';
 import { useCoupleContext } from '../couple/CoupleContext';
 import { Card } from '../shared/Card';
 import { Caption, Text } from '../shared/Text';
-import { useRuleLabels } from './useRuleLabels';
 
 interface TaskAreaProps {
   label: string;

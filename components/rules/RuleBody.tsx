@@ -5,9 +5,9 @@ import type { RuleItem } from '@/domain/rules/item';
 import { getOtherLanguage } from '@/domain/shared/language';
 import { useLanguage } from '@/lib/stores/languageStore';
 
+import { useRuleLabels, type RuleTexts } from './useRuleLabels';
 import { Quote } from '../shared/Quote';
 import { Text } from '../shared/Text';
-import { useRuleLabels, type RuleTexts } from './useRuleLabels';
 
 interface RuleBodyProps {
   item: RuleItem;

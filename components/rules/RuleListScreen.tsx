@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import type { RuleItem } from '@/domain/rules/item';
 import type { RuleSet } from '@/domain/rules/proposal';
 
-import { ListScreen, type ListScreenProps } from '../shared/screen/ListScreen';
-import { Section } from '../shared/Section';
 import { HouseworkMap } from './HouseworkMap';
 import { RuleCard } from './RuleCard';
 import { useRuleLabels } from './useRuleLabels';
+import { ListScreen, type ListScreenProps } from '../shared/screen/ListScreen';
+import { Section } from '../shared/Section';
 
 interface RuleListScreenProps extends Omit<
   ListScreenProps<RuleItem>,

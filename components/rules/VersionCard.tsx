@@ -5,10 +5,10 @@ import { View } from 'react-native';
 
 import type { RuleVersion } from '@/domain/rules/proposal';
 
+import { useRuleLabels } from './useRuleLabels';
 import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
 import { Caption, Text } from '../shared/Text';
-import { useRuleLabels } from './useRuleLabels';
 
 export function VersionCard({
   version,

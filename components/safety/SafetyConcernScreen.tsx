@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Helplines } from './Helplines';
 import { Button } from '../shared/Button';
 import { Screen } from '../shared/screen/Screen';
-import { Helplines } from './Helplines';
 
 /** Shown in place of advice when the user's text points to danger. */
 export function SafetyConcernScreen({ onDismiss }: { onDismiss: () => void }): ReactNode {

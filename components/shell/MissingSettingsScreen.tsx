@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { missingSettings } from '@/lib/settings';
 
-import { StatusCard } from '../shared/StatusCard';
 import { StandaloneScreen } from './StandaloneScreen';
+import { StatusCard } from '../shared/StatusCard';
 
 export function MissingSettingsScreen(): ReactNode {
   const { t } = useTranslation();

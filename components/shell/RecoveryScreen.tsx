@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { reportUnexpectedError } from '@/lib/crashReports';
 
+import { StandaloneScreen } from './StandaloneScreen';
 import { Button } from '../shared/Button';
 import { StatusCard } from '../shared/StatusCard';
-import { StandaloneScreen } from './StandaloneScreen';
 
 export function RecoveryScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();

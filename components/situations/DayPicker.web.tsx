@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { useTextClass } from '../shared/Text';
 import type { DayPickerProps } from './DayPicker';
+import { useTextClass } from '../shared/Text';
 
 export function DayPicker({ label, day, minDay, onChange }: DayPickerProps): ReactNode {
   return (

@@ -9,11 +9,11 @@ import { useLanguage } from '@/lib/stores/languageStore';
 import { deleteSuggestion } from '@/lib/stores/savedSuggestionsStore';
 import { forgetRequest } from '@/lib/stores/situationsStore';
 
+import { SITUATION_ICONS } from './situationIcons';
 import { Card } from '../shared/Card';
 import { Icon, IconBox } from '../shared/Icon';
 import { ConfirmButton } from '../shared/overlays/ConfirmButton';
 import { Caption, Text } from '../shared/Text';
-import { SITUATION_ICONS } from './situationIcons';
 
 export function SavedSuggestionCard({ request }: { request: SituationRequest }): ReactNode {
   const { t } = useTranslation();

@@ -8,12 +8,12 @@ import type { DefinedField } from '@/domain/situations/definitions';
 import { FREE_TEXT_MAX_LENGTH } from '@/domain/situations/inputs';
 import { useLanguage } from '@/lib/stores/languageStore';
 
+import { DayPicker } from './DayPicker';
 import { FormChoiceGroup } from '../shared/form/FormChoiceGroup';
 import { FormControl } from '../shared/form/FormControl';
 import { FormTextField } from '../shared/form/FormTextField';
 import type { Form } from '../shared/form/useValidatedForm';
 import { Text } from '../shared/Text';
-import { DayPicker } from './DayPicker';
 
 interface SituationFieldProps {
   form: Form<SituationInputs>;

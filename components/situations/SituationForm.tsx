@@ -9,10 +9,10 @@ import { createInputsSchema } from '@/domain/situations/inputs';
 import { useLanguage } from '@/lib/stores/languageStore';
 import { requestSuggestion } from '@/lib/stores/situationsStore';
 
+import { SituationField } from './SituationField';
 import { ActionButton } from '../shared/action/ActionButton';
 import { useValidatedForm } from '../shared/form/useValidatedForm';
 import { useNow } from '../shared/useNow';
-import { SituationField } from './SituationField';
 
 export function SituationForm({ kind }: { kind: SituationKind }): ReactNode {
   const { t } = useTranslation();

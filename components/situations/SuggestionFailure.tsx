@@ -5,11 +5,11 @@ import type { SituationKind } from '@/domain/situations/definitions';
 import type { FailureCode } from '@/lib/failure';
 import type { SuggestionQuery } from '@/lib/stores/situationsStore';
 
+import { RepeatRequestButton } from './RepeatRequestButton';
+import { SuggestionEntries, useDisplayedEntries } from './SuggestionEntries';
 import { FailureNotice } from '../shared/action/ActionButton';
 import { Notice } from '../shared/Notice';
 import { Text } from '../shared/Text';
-import { RepeatRequestButton } from './RepeatRequestButton';
-import { SuggestionEntries, useDisplayedEntries } from './SuggestionEntries';
 
 interface SuggestionFailureProps {
   kind: SituationKind;

@@ -6,6 +6,8 @@ import type { SituationRequest, Suggestion } from '@/domain/situations/request';
 import { saveSuggestion } from '@/lib/stores/savedSuggestionsStore';
 import type { SuggestionQuery } from '@/lib/stores/situationsStore';
 
+import { RepeatRequestButton } from './RepeatRequestButton';
+import { SuggestionEntries, useDisplayedEntries } from './SuggestionEntries';
 import { ActionButton } from '../shared/action/ActionButton';
 import { useAction } from '../shared/action/useAction';
 import { Badge } from '../shared/Badge';
@@ -13,8 +15,6 @@ import { Notice } from '../shared/Notice';
 import { ShareButton } from '../shared/ShareButton';
 import { Caption, Text } from '../shared/Text';
 import { useAnnouncement } from '../shared/useAnnouncement';
-import { RepeatRequestButton } from './RepeatRequestButton';
-import { SuggestionEntries, useDisplayedEntries } from './SuggestionEntries';
 
 interface SuggestionResultProps {
   request: SituationRequest;

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { forgetRequest, requestSuggestion } from '@/lib/stores/situationsStore';
 
-import { HelpCard } from '../safety/HelpCard';
-import { SafetyConcernScreen } from '../safety/SafetyConcernScreen';
-import { LoadingIndicator } from '../shared/LoadBoundary';
-import { FallbackScreen, Screen } from '../shared/screen/Screen';
 import { ConsentCard } from './ConsentCard';
 import { SuggestionFailure } from './SuggestionFailure';
 import { SuggestionResult } from './SuggestionResult';
 import { useSuggestionView } from './useSuggestionView';
+import { HelpCard } from '../safety/HelpCard';
+import { SafetyConcernScreen } from '../safety/SafetyConcernScreen';
+import { LoadingIndicator } from '../shared/LoadBoundary';
+import { FallbackScreen, Screen } from '../shared/screen/Screen';
 
 export function SuggestionScreen({ requestId }: { requestId: string }): ReactNode {
   const { t } = useTranslation();

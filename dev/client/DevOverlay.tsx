@@ -1,5 +1,3 @@
-import { useState, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
@@ -8,11 +6,13 @@ import { Section } from '@/components/shared/Section';
 import { Caption, Text } from '@/components/shared/Text';
 import { colors } from '@/constants/colors';
 import { signIn, signOut } from '@/lib/stores/accountStore';
+import { useState, type ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { TEST_LOGINS, TEST_PASSWORD } from '../logins';
 import { fetchMail, getRecipient, openMailLink, type Mail } from '../mailbox';
-import { MODEL_FAILURES, scheduleModelFailure } from '../standIns/failures';
 import { getBackendHost } from './connectEmulators';
+import { MODEL_FAILURES, scheduleModelFailure } from '../standIns/failures';
 
 const styles = StyleSheet.create({
   tab: {

@@ -1,7 +1,7 @@
+import { Caption } from '@/components/shared/Text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Caption } from '@/components/shared/Text';
 
 export function PlaceholderAd(): ReactNode {
   return (

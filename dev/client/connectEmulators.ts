@@ -1,7 +1,7 @@
+import type { FirebaseClient } from '@/lib/firebase/createClient';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import type { FirebaseClient } from '@/lib/firebase/createClient';
 
 import { getOrigin, LOOPBACK_HOST, PORTS } from '../endpoints';
 

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 
-import { chromium } from '@playwright/test';
 
 import { colors } from '@/constants/colors';
 import { getLaunchOptions } from '@/test/browser/chromium';
 import { reportFailure } from '@/test/emulator/commands';
+import { chromium } from '@playwright/test';
 
 /** `markPercent` is the mark's share of the image's width. */
 const IMAGES = [

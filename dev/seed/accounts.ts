@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { z } from 'zod/v3';
 
 import type { NewUser } from '@/domain/account/user';
 import { paths } from '@/domain/paths';
 import { scoreTraits, type PersonalityResult } from '@/domain/personality/result';
+import { z } from 'zod/v3';
 
 import { getOrigin } from '../endpoints';
 import { TEST_PASSWORD } from '../logins';

@@ -1,4 +1,3 @@
-import { z } from 'zod/v3';
 
 import {
   callables,
@@ -9,6 +8,7 @@ import {
 } from '@/domain/callables';
 import { RefusalError } from '@/domain/refusal';
 import { FUNCTIONS_REGION } from '@/domain/shared/callable';
+import { z } from 'zod/v3';
 
 import { getOrigin, PROJECT_ID } from '../endpoints';
 import { postJson } from '../postJson';

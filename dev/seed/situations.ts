@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { FieldValue } from 'firebase-admin/firestore';
 
 import { userSchema } from '@/domain/account/user';
 import type { CallableRequest } from '@/domain/callables';
 import { paths } from '@/domain/paths';
 import { incrementRevision } from '@/domain/shared/revision';
 import type { SituationInputs } from '@/domain/situations/definition';
+import { FieldValue } from 'firebase-admin/firestore';
 
 import type { Account } from './accounts';
 import { adminDatabase } from './adminDatabase';

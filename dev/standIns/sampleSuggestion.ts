@@ -1,9 +1,9 @@
-import { z } from 'zod/v3';
 
 import { formatYen } from '@/domain/shared/format';
 import type { Language, LocalizedText } from '@/domain/shared/language';
 import type { Prompt } from '@/domain/situations/prompt';
 import type { Suggestion } from '@/domain/situations/request';
+import { z } from 'zod/v3';
 
 interface Sample {
   title: LocalizedText;

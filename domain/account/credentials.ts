@@ -1,8 +1,8 @@
 import { z } from 'zod/v3';
 
+import { emailSchema } from './email';
 import { countCharacters } from '../shared/text';
 import { createIssue } from '../shared/validation';
-import { emailSchema } from './email';
 
 export const PASSWORD_MIN_LENGTH = 8;
 

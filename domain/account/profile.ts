@@ -1,8 +1,8 @@
 import { z } from 'zod/v3';
 
+import { parseBirthYear } from './birthYear';
 import { createRequiredTextSchema } from '../shared/text';
 import { createIssue, createParsedTextSchema } from '../shared/validation';
-import { parseBirthYear } from './birthYear';
 
 export const DISPLAY_NAME_MAX_LENGTH = 30;
 export const MIN_AGE = 18;

@@ -1,10 +1,10 @@
 import { z } from 'zod/v3';
 
+import { GENDERS } from './profile';
 import { coupleIdSchema } from '../couple/coupleId';
 import { outgoingInviteSchema } from '../invites/invite';
 import { countSchema, idSchema, timestampSchema } from '../shared/primitives';
 import { collectionRevisionSchema } from '../shared/revision';
-import { GENDERS } from './profile';
 
 /** The fields with which the owner creates `users/{id}`. */
 export const newUserSchema = z.object({

@@ -1,10 +1,10 @@
+import { html, type SafeHtml } from './html';
+import { renderColumns, renderHeading, type Agreement } from './layout';
+import { createArticleHeading, createChapterHeading, LABELS } from './wording';
 import type { RuleItem } from '../rules/item';
 import { getItemText, type ItemText } from '../rules/itemText';
 import { getTopicTitle } from '../rules/topics';
 import type { Language } from '../shared/language';
-import { html, type SafeHtml } from './html';
-import { renderColumns, renderHeading, type Agreement } from './layout';
-import { createArticleHeading, createChapterHeading, LABELS } from './wording';
 
 function getArticleText({ parties }: Agreement, item: RuleItem, language: Language): ItemText {
   const names = Object.fromEntries(

@@ -1,9 +1,9 @@
-import { formatDate } from '../shared/format';
-import type { Language, LocalizedText } from '../shared/language';
-import { getDayAtOffset, JAPAN_UTC_OFFSET_MS } from '../shared/time';
 import { html, type HtmlValue, type SafeHtml } from './html';
 import { renderColumns, renderHeading, renderLines, type Agreement, type Party } from './layout';
 import { createScheduleHeading, LABELS } from './wording';
+import { formatDate } from '../shared/format';
+import type { Language, LocalizedText } from '../shared/language';
+import { getDayAtOffset, JAPAN_UTC_OFFSET_MS } from '../shared/time';
 
 const ASSET_ROW_COUNT = 12;
 const DEBT_ROW_COUNT = 6;

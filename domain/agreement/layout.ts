@@ -1,6 +1,6 @@
+import { html, type SafeHtml } from './html';
 import type { RuleVersion } from '../rules/proposal';
 import type { Language, LocalizedText } from '../shared/language';
-import { html, type SafeHtml } from './html';
 
 export interface Party {
   memberId: string;

@@ -1,5 +1,3 @@
-import type { Couple } from '../couple/couple';
-import type { RuleVersion } from '../rules/proposal';
 import { renderArticles } from './articles';
 import { renderRecord, renderSchedules, renderSignatures } from './closingSections';
 import { html } from './html';
@@ -7,6 +5,8 @@ import { renderColumns, type Agreement, type Party } from './layout';
 import type { AgreementOptions } from './options';
 import { STYLESHEET } from './stylesheet';
 import { createPreamble, LABELS, PARTY_LABELS, TITLES } from './wording';
+import type { Couple } from '../couple/couple';
+import type { RuleVersion } from '../rules/proposal';
 
 type Members = Pick<Couple, 'memberIds' | 'members'>;
 

@@ -1,7 +1,7 @@
+import { coupleReplySchema, coupleRequestSchema } from './couple';
 import { userSchema } from '../account/user';
 import type { CallableTable } from '../shared/callable';
 import { timestampSchema } from '../shared/primitives';
-import { coupleReplySchema, coupleRequestSchema } from './couple';
 
 export const coupleCallables = {
   unlinkCouple: {

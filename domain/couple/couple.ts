@@ -1,12 +1,12 @@
 import { z } from 'zod/v3';
 
+import { coupleIdSchema } from './coupleId';
 import { traitsSchema } from '../personality/traits';
 import { questionnaireCoupleFields } from '../questionnaire/coupleFields';
 import { quizCoupleFields } from '../quiz/coupleFields';
 import { reviewDateCoupleFields } from '../reviewDate/coupleFields';
 import { rulesCoupleFields } from '../rules/coupleFields';
 import { countSchema, idSchema, timestampSchema } from '../shared/primitives';
-import { coupleIdSchema } from './coupleId';
 
 const memberSchema = z.object({ displayName: z.string(), traits: traitsSchema.nullable() });
 export type Member = z.infer<typeof memberSchema>;

@@ -1,9 +1,9 @@
 import { z } from 'zod/v3';
 
-import { idSchema, timestampSchema } from '../shared/primitives';
-import { createIssue } from '../shared/validation';
 import { STATEMENTS } from './statements';
 import { traitsSchema, type Trait, type Traits } from './traits';
+import { idSchema, timestampSchema } from '../shared/primitives';
+import { createIssue } from '../shared/validation';
 
 export const RATINGS = [1, 2, 3, 4, 5] as const;
 

@@ -1,5 +1,5 @@
-import type { LocalizedText } from '../shared/language';
 import type { Trait } from './traits';
+import type { LocalizedText } from '../shared/language';
 
 export interface Statement {
   trait: Trait;

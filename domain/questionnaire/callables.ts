@@ -1,12 +1,12 @@
 import type { z } from 'zod/v3';
 
+import { questionnaireSchema } from './questionnaire';
 import { coupleReplySchema, coupleRequestSchema } from '../couple/couple';
 import { submittedAnswersSchema } from '../rules/answerValidation';
 import { householdSchema } from '../rules/household';
 import { topicSchema } from '../rules/topics';
 import type { CallableTable } from '../shared/callable';
 import { idSchema } from '../shared/primitives';
-import { questionnaireSchema } from './questionnaire';
 
 const questionnaireRequestSchema = coupleRequestSchema.extend({ questionnaireId: idSchema });
 const questionnaireReplySchema = coupleReplySchema.extend({ questionnaire: questionnaireSchema });

@@ -1,6 +1,6 @@
+import type { Questionnaire } from './questionnaire';
 import { indexByKey, type RuleItem } from '../rules/item';
 import { normalizeInput } from '../shared/text';
-import type { Questionnaire } from './questionnaire';
 
 export interface AnswerDifference {
   questionId: string;

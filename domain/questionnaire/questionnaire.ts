@@ -1,11 +1,11 @@
 import { z } from 'zod/v3';
 
+import type { QuestionnaireSummary } from './coupleFields';
 import { coupleIdSchema } from '../couple/coupleId';
 import { householdSchema } from '../rules/household';
 import { ruleItemSchema } from '../rules/item';
 import { topicSchema } from '../rules/topics';
 import { countSchema, idSchema, timestampSchema } from '../shared/primitives';
-import type { QuestionnaireSummary } from './coupleFields';
 
 /** One run of "Answer apart": a topic's questions, answered privately by each member. */
 export const questionnaireSchema = z.object({

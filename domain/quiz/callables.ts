@@ -1,10 +1,10 @@
 import { z } from 'zod/v3';
 
+import { partnerQuestionSchema, quizFormSchema } from './question';
+import { quizRoundSchema } from './round';
 import { coupleReplySchema, coupleRequestSchema } from '../couple/couple';
 import type { CallableTable } from '../shared/callable';
 import { countSchema, idSchema } from '../shared/primitives';
-import { partnerQuestionSchema, quizFormSchema } from './question';
-import { quizRoundSchema } from './round';
 
 const roundRequestSchema = coupleRequestSchema.extend({ roundId: idSchema });
 export type RoundRequest = z.infer<typeof roundRequestSchema>;

@@ -1,9 +1,9 @@
 import { z } from 'zod/v3';
 
+import { QUESTIONS_PER_ROUND } from './prompt';
 import { countSchema, idSchema, timestampSchema } from '../shared/primitives';
 import { createOptionalTextSchema, createRequiredTextSchema, normalizeInput } from '../shared/text';
 import { createIssue } from '../shared/validation';
-import { QUESTIONS_PER_ROUND } from './prompt';
 
 export const MIN_CHOICE_COUNT = 2;
 export const MAX_CHOICE_COUNT = 4;

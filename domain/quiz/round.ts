@@ -1,9 +1,9 @@
 import { z } from 'zod/v3';
 
-import { coupleIdSchema } from '../couple/coupleId';
-import { countSchema, idSchema, timestampSchema } from '../shared/primitives';
 import { quizPromptSchema } from './prompt';
 import { quizAnswerSchema, quizQuestionSchema } from './question';
+import { coupleIdSchema } from '../couple/coupleId';
+import { countSchema, idSchema, timestampSchema } from '../shared/primitives';
 
 export const quizRoundSchema = z.object({
   id: idSchema,

@@ -1,8 +1,8 @@
 import { z } from 'zod/v3';
 
+import { indexByKey, ruleAnswerSchema, type RuleAnswer } from './item';
 import { countCharacters } from '../shared/text';
 import { createIssue, type ValidationIssue } from '../shared/validation';
-import { indexByKey, ruleAnswerSchema, type RuleAnswer } from './item';
 
 export const MAX_RULE_COUNT = 100;
 export const RULE_TITLE_MAX_LENGTH = 60;

@@ -1,11 +1,11 @@
 import { z } from 'zod/v3';
 
-import { coupleReplySchema, coupleRequestSchema } from '../couple/couple';
-import type { CallableTable } from '../shared/callable';
-import { countSchema, idSchema } from '../shared/primitives';
 import { MAX_RULE_COUNT, submittedAnswersSchema } from './answerValidation';
 import { householdSchema } from './household';
 import { commentSchema, ruleProposalSchema } from './proposal';
+import { coupleReplySchema, coupleRequestSchema } from '../couple/couple';
+import type { CallableTable } from '../shared/callable';
+import { countSchema, idSchema } from '../shared/primitives';
 
 const proposalRequestSchema = coupleRequestSchema.extend({ proposalId: idSchema });
 const proposalReplySchema = coupleReplySchema.extend({ proposal: ruleProposalSchema });

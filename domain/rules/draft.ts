@@ -1,6 +1,5 @@
 import { z } from 'zod/v3';
 
-import { countSchema, idSchema } from '../shared/primitives';
 import { isBlankAnswer, trimAnswer } from './answerValidation';
 import { buildItem, sortItems } from './buildItems';
 import type { Household } from './household';
@@ -12,6 +11,7 @@ import {
   type RuleSet,
   type RuleVersion,
 } from './proposal';
+import { countSchema, idSchema } from '../shared/primitives';
 
 export const ruleDraftSchema = ruleSetSchema.extend({
   baseVersionNo: countSchema,

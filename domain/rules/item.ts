@@ -1,8 +1,8 @@
 import { z } from 'zod/v3';
 
+import { topicSchema } from './topics';
 import { languageSchema, localizedTextSchema } from '../shared/language';
 import { countSchema, idSchema } from '../shared/primitives';
-import { topicSchema } from './topics';
 
 const translationSchema = z.object({
   language: languageSchema,

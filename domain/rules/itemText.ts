@@ -1,5 +1,5 @@
-import type { Language } from '../shared/language';
 import type { RuleItem } from './item';
+import type { Language } from '../shared/language';
 
 /** The two members' names, keyed by user id. */
 export type MemberNames = Readonly<Record<string, string>>;

@@ -1,10 +1,10 @@
 import { z } from 'zod/v3';
 
+import { householdSchema, isSameHousehold } from './household';
+import { areSameAnswers, indexByKey, isSameAnswer, ruleItemSchema, type RuleItem } from './item';
 import { coupleIdSchema } from '../couple/coupleId';
 import { countSchema, idSchema, timestampSchema } from '../shared/primitives';
 import { createOptionalTextSchema } from '../shared/text';
-import { householdSchema, isSameHousehold } from './household';
-import { areSameAnswers, indexByKey, isSameAnswer, ruleItemSchema, type RuleItem } from './item';
 
 export const COMMENT_MAX_LENGTH = 300;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
-import type { LocalizedText } from '../shared/language';
 import type { CoupleKind } from './household';
+import type { LocalizedText } from '../shared/language';
 
 export const TOPICS = ['money', 'housework', 'future', 'divorce'] as const;
 export const topicSchema = z.enum(TOPICS);

@@ -1,11 +1,11 @@
 import { z } from 'zod/v3';
 
+import { situationKindSchema } from './definitions';
+import { CLIENT_TIMEOUT_MS, situationRequestSchema } from './request';
 import { userSchema } from '../account/user';
 import { emptySchema, type CallableTable } from '../shared/callable';
 import { languageSchema } from '../shared/language';
 import { idSchema } from '../shared/primitives';
-import { situationKindSchema } from './definitions';
-import { CLIENT_TIMEOUT_MS, situationRequestSchema } from './request';
 
 export const situationsCallables = {
   generateSuggestion: {

@@ -1,11 +1,11 @@
 import { z } from 'zod/v3';
 
-import { MAX_AGE, MIN_AGE } from '../account/profile';
-import { createOptionalTextSchema, createRequiredTextSchema } from '../shared/text';
-import { createIssue, createParsedTextSchema } from '../shared/validation';
 import { parseAge, parseYen } from './amounts';
 import type { SituationField, SituationInputs } from './definition';
 import { SITUATIONS, type SituationKind } from './definitions';
+import { MAX_AGE, MIN_AGE } from '../account/profile';
+import { createOptionalTextSchema, createRequiredTextSchema } from '../shared/text';
+import { createIssue, createParsedTextSchema } from '../shared/validation';
 
 export const FREE_TEXT_MAX_LENGTH = 500;
 const MAX_BUDGET_YEN = 1_000_000;

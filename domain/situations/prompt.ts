@@ -1,8 +1,8 @@
-import type { Language } from '../shared/language';
 import type { SituationDefinition, SituationInputs } from './definition';
 import { SITUATIONS, type SituationKind } from './definitions';
 import { getFreeTextFieldNames } from './inputs';
 import { EMAIL_PLACEHOLDER, NAME_PLACEHOLDER, redactText } from './redaction';
+import type { Language } from '../shared/language';
 
 export interface PromptRequest {
   kind: SituationKind;

@@ -1,8 +1,8 @@
 import { z } from 'zod/v3';
 
+import { situationKindSchema } from './definitions';
 import { languageSchema } from '../shared/language';
 import { countSchema, idSchema, timestampSchema } from '../shared/primitives';
-import { situationKindSchema } from './definitions';
 
 // Each layer outlasts the one that it waits for.
 export const MODEL_TIMEOUT_MS = 40_000;

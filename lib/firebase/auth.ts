@@ -4,9 +4,9 @@ import type { Credentials } from '@/domain/account/credentials';
 import type { Identity } from '@/domain/account/identity';
 import { RefusalError } from '@/domain/refusal';
 
-import { getLanguage } from '../i18n/i18n';
 import { loadFirebase, subscribeWhenLoaded, type Observer, type Unsubscribe } from './client';
 import type { FirebaseClient } from './createClient';
+import { getLanguage } from '../i18n/i18n';
 
 type AuthClient = Pick<FirebaseClient, 'auth' | 'authSdk'>;
 

@@ -1,8 +1,8 @@
 import { blockSchema, inviteSchema, type Block, type Invite } from '@/domain/invites/invite';
 import { paths } from '@/domain/paths';
 
-import type { Observer, Unsubscribe } from '../firebase/client';
 import { watchQuery } from './documents';
+import type { Observer, Unsubscribe } from '../firebase/client';
 
 const MAX_INCOMING_INVITES = 20;
 const MAX_BLOCKS = 200;

@@ -1,8 +1,8 @@
 import { paths } from '@/domain/paths';
 import { personalityResultSchema, type PersonalityResult } from '@/domain/personality/result';
 
-import type { Observer, Unsubscribe } from '../firebase/client';
 import { runOwnerWrite, watchDocument } from './documents';
+import type { Observer, Unsubscribe } from '../firebase/client';
 
 export function watchPersonalityResult(
   userId: string,

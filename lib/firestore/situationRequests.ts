@@ -9,8 +9,8 @@ import {
 } from '@/domain/shared/revision';
 import { situationRequestSchema, type SituationRequest } from '@/domain/situations/request';
 
-import { loadFirebase, type Observer, type Unsubscribe } from '../firebase/client';
 import { runOwnerWrite, watchDocument } from './documents';
+import { loadFirebase, type Observer, type Unsubscribe } from '../firebase/client';
 
 type RequestKey = Pick<SituationRequest, 'userId' | 'id'>;
 

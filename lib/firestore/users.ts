@@ -3,8 +3,8 @@ import { userSchema, type NewUser, type User } from '@/domain/account/user';
 import { paths } from '@/domain/paths';
 import { emptySchema } from '@/domain/shared/callable';
 
-import type { Unsubscribe } from '../firebase/client';
 import { fetchDocument, runOwnerWrite, watchDocument, type SnapshotObserver } from './documents';
+import type { Unsubscribe } from '../firebase/client';
 
 export function watchUser(userId: string, observer: SnapshotObserver<User | null>): Unsubscribe {
   return watchDocument({ path: paths.user(userId), schema: userSchema }, observer);

@@ -2,17 +2,17 @@ import { z } from 'zod/v3';
 
 import { getCoupleIds, type User } from '@/domain/account/user';
 
-import { callFunction } from '../firestore/callFunction';
-import { fetchAll } from '../firestore/revisedCollections';
-import { exportJson } from '../platform/fileExport';
-import { listKeys, readEntry } from '../storage/entries';
-import { getAreaPrefix } from '../storage/keys';
 import { couples } from './coupleStore';
 import { personalityResults } from './personalityStore';
 import { questionnaires } from './questionnaireStore';
 import { quizRounds } from './quizStore';
 import { ruleProposals } from './rulesStore';
 import { savedSuggestions } from './savedSuggestionsStore';
+import { callFunction } from '../firestore/callFunction';
+import { fetchAll } from '../firestore/revisedCollections';
+import { exportJson } from '../platform/fileExport';
+import { listKeys, readEntry } from '../storage/entries';
+import { getAreaPrefix } from '../storage/keys';
 
 const EXPORT_FORMAT_VERSION = 1;
 

@@ -11,8 +11,8 @@ import {
 } from '@/domain/quiz/question';
 import { quizRoundSchema, type QuizRound } from '@/domain/quiz/round';
 
-import { callFunction } from '../firestore/callFunction';
 import { CACHE_BUDGETS } from './cacheBudgets';
+import { callFunction } from '../firestore/callFunction';
 import { CachedCollection } from './core/cachedCollection';
 import { DeviceStore } from './core/deviceStore';
 import { useFetchedValue, type Loadable } from './core/loadable';

@@ -2,8 +2,8 @@ import type { User } from '@/domain/account/user';
 import { paths } from '@/domain/paths';
 import { situationRequestSchema, type SituationRequest } from '@/domain/situations/request';
 
-import { deleteSituationRequest, saveSituationRequest } from '../firestore/situationRequests';
 import { CACHE_BUDGETS } from './cacheBudgets';
+import { deleteSituationRequest, saveSituationRequest } from '../firestore/situationRequests';
 import { CachedCollection } from './core/cachedCollection';
 import { mergeDocuments, type CollectionSnapshot } from './core/collectionSnapshot';
 

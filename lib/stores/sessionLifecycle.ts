@@ -1,11 +1,11 @@
 import { identitySchema, type Identity } from '@/domain/account/identity';
 import { getCoupleIds } from '@/domain/account/user';
 
+import { useConnectionStore } from './connectionStore';
 import { deleteExportedFiles } from '../platform/fileExport';
 import { reminderScheduler } from '../platform/reminders';
 import { readEntry, removeEntries, writeEntry } from '../storage/entries';
 import { getAreaPrefix, IDENTITY_KEY, USER_DATA_PREFIX } from '../storage/keys';
-import { useConnectionStore } from './connectionStore';
 import { closeSessionScope, getSessionScope, openSessionScope } from './core/sessionScope';
 import { couples } from './coupleStore';
 import { SIGNED_OUT_STATE, useSessionStore } from './sessionStore';

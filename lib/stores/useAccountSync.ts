@@ -4,10 +4,6 @@ import type { Identity } from '@/domain/account/identity';
 import type { User } from '@/domain/account/user';
 
 import { reportUnexpectedError } from '../crashReports';
-import { watchIdentity } from '../firebase/auth';
-import { hasDeletionMarker, updateUser, watchUser } from '../firestore/users';
-import { removeEntries } from '../storage/entries';
-import { USER_DATA_PREFIX } from '../storage/keys';
 import { signOut } from './accountStore';
 import {
   reportSyncFailure,
@@ -15,6 +11,10 @@ import {
   useConnection,
   useSyncAttempt,
 } from './connectionStore';
+import { watchIdentity } from '../firebase/auth';
+import { hasDeletionMarker, updateUser, watchUser } from '../firestore/users';
+import { removeEntries } from '../storage/entries';
+import { USER_DATA_PREFIX } from '../storage/keys';
 import { getSessionScope } from './core/sessionScope';
 import { endSession } from './sessionLifecycle';
 import { useIdentity, useSessionStore } from './sessionStore';

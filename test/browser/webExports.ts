@@ -1,7 +1,7 @@
 import { LOOPBACK_HOST } from '@/dev/endpoints';
 
-import { EXPO_ENVIRONMENT, runCommand } from '../emulator/commands';
 import { serveExport } from './staticServer';
+import { EXPO_ENVIRONMENT, runCommand } from '../emulator/commands';
 
 export interface WebExport {
   projectDirectory: string;

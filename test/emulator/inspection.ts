@@ -1,5 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 
+import { Filter } from 'firebase-admin/firestore';
+
 import { getOrigin, PROJECT_ID } from '@/dev/endpoints';
 import { postJson } from '@/dev/postJson';
 import { adminDatabase } from '@/dev/seed/adminDatabase';
@@ -20,6 +22,28 @@ export async function scanDatabase(text) {
   return results
     .filter(({ document }) => JSON.stringify(document?.fields ?? {}).includes(text))
     .map(({ document }) => document.name.split('/documents/')[1]);
+}
+
+/** The documents that callables change for a user: their own, their invites and their couples'. */
+export async function fetchUserDocuments(userId) {
+  const couples = await adminDatabase
+    .collection('couples')
+    .where('memberIds', 'array-contains', userId)
+    .get();
+  const collectionPaths = couples.docs.flatMap(({ ref }) =>
+    ['ruleProposals', 'quizRounds', 'questionnaires'].map((name) => `${ref.path}/${name}`),
+  );
+  const invites = await adminDatabase
+    .collection('invites')
+    .where(
+      Filter.or(Filter.where('fromUserId', '==', userId), Filter.where('toUserId', '==', userId)),
+    )
+    .get();
+  return Promise.all([
+    ...[...couples.docs, ...invites.docs].map((snapshot) => snapshot.data()),
+    ...[`users/${userId}`, `usage/${userId}`].map(fetchData),
+    ...[`users/${userId}/situationRequests`, ...collectionPaths].map(fetchCollection),
+  ]);
 }
 
 /** The requests that the stand-in server received whose body contains `marker`. */

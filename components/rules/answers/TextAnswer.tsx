@@ -6,10 +6,10 @@ import type { TextQuestion } from '@/domain/rules/bank/types';
 import { createBlankAnswer } from '@/domain/rules/buildItems';
 import { useLanguage } from '@/lib/stores/languageStore';
 
-import { Button } from '../../shared/Button';
-import { Quote } from '../../shared/Quote';
 import { useAnswer } from './AnswerEditorContext';
 import { AnswerFields } from './AnswerFields';
+import { Button } from '../../shared/Button';
+import { Quote } from '../../shared/Quote';
 
 export function TextAnswer({
   question,

@@ -2,9 +2,9 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import { useVersion } from '@/lib/stores/rulesStore';
 
+import { RuleDiff } from './RuleDiff';
 import { useCoupleContext } from '../../couple/CoupleContext';
 import { LoadBoundary } from '../../shared/LoadBoundary';
-import { RuleDiff } from './RuleDiff';
 
 type VersionDiffProps = Omit<ComponentProps<typeof RuleDiff>, 'before'> & {
   beforeVersionNo: number;

@@ -9,10 +9,10 @@ import type { DraftHandle } from '@/lib/stores/core/draftHandle';
 import { createRuleDraftHandle, ruleDrafts } from '@/lib/stores/ruleDraftStore';
 import { useVersion } from '@/lib/stores/rulesStore';
 
-import { useCoupleContext } from '../../couple/CoupleContext';
-import { FallbackScreen } from '../../shared/screen/Screen';
 import { HouseholdStep } from './HouseholdStep';
 import { MergeStep } from './MergeStep';
+import { useCoupleContext } from '../../couple/CoupleContext';
+import { FallbackScreen } from '../../shared/screen/Screen';
 
 interface RuleDraftGateProps {
   /** For a couple without rules or a draft. If absent, the gate asks for it. */

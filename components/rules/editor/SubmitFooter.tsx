@@ -9,12 +9,12 @@ import { useConnection } from '@/lib/stores/connectionStore';
 import { useDraftSelector, type DraftHandle } from '@/lib/stores/core/draftHandle';
 import { ruleDrafts } from '@/lib/stores/ruleDraftStore';
 
+import { SubmitSheet } from './SubmitSheet';
+import { SkipTopicButton } from './TopicQuestions';
 import { useCoupleContext } from '../../couple/CoupleContext';
 import { DraftNotices } from '../../couple/DraftNotices';
 import { Button } from '../../shared/Button';
 import { Notice } from '../../shared/Notice';
-import { SubmitSheet } from './SubmitSheet';
-import { SkipTopicButton } from './TopicQuestions';
 
 interface SubmitFooterProps {
   draft: DraftHandle<RuleDraft>;

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { RuleProposal } from '@/domain/rules/proposal';
 import { useProposal, useVersion } from '@/lib/stores/rulesStore';
 
+import { ProposalStatusCard } from './ProposalStatusCard';
+import { ReviewerActions } from './ReviewerActions';
 import { useCoupleContext } from '../../couple/CoupleContext';
 import { ChoiceGroup } from '../../shared/ChoiceGroup';
 import { LoadBoundary } from '../../shared/LoadBoundary';
 import { FallbackScreen, Screen } from '../../shared/screen/Screen';
 import { RuleDiff } from '../diff/RuleDiff';
-import { ProposalStatusCard } from './ProposalStatusCard';
-import { ReviewerActions } from './ReviewerActions';
 
 const BASELINES = ['agreed', 'original'] as const;
 

@@ -2,8 +2,8 @@ import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { FieldError } from '../FieldError';
-import { useScrollControls } from '../screen/ScrollArea';
 import { useFormField, type FieldProps } from './useFormField';
+import { useScrollControls } from '../screen/ScrollArea';
 
 interface FormControlProps<Values, Value> extends FieldProps<Values, Value> {
   children: (value: Value, setValue: (value: Value) => void) => ReactNode;

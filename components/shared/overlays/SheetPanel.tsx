@@ -40,8 +40,9 @@ export function SheetPanel({
             enableDynamicSizing={false}
             enableContentPanningGesture={false}
             enablePanDownToClose
-// Over-drag pads the sheet's bottom, and a browser scrolls that padding into view on focus.
-enableOverDrag={false} overDragResistanceFactor={0}
+            // Over-drag pads the sheet's bottom, and a browser scrolls that padding into view on focus.
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             onClose={onClose}
             handleComponent={SheetHandle}
             backgroundComponent={null}

@@ -1,5 +1,5 @@
-import type { LocalizedText } from '../../shared/language';
 import type { QuestionOption } from './types';
+import type { LocalizedText } from '../../shared/language';
 
 export const SHARED_TASK_OPTION_IDS: readonly string[] = ['together', 'alternate'];
 

@@ -1,9 +1,9 @@
 import { RefusalError } from '@/domain/refusal';
 import { MINUTE_MS } from '@/domain/shared/time';
 
+import { purgeAccount } from './purgeAccount';
 import { createAuthTrigger } from '../shared/authTrigger';
 import { defineCallable } from '../shared/defineCallable';
-import { purgeAccount } from './purgeAccount';
 
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
 

@@ -1,5 +1,6 @@
 import { blockSchema, outgoingInviteSchema } from '@/domain/invites/invite';
 
+import { requireUser } from './userDocument';
 import { readCouple } from '../couple/coupleDocument';
 import { queryBlocks } from '../invites/blockDocument';
 import { querySentInvites } from '../invites/inviteDocument';
@@ -7,7 +8,6 @@ import { readPrivateResponse } from '../questionnaire/questionnaireDocument';
 import { readAnswers, readQuestions } from '../quiz/privateDocuments';
 import { getDatabase } from '../shared/database';
 import { defineCallable } from '../shared/defineCallable';
-import { requireUser } from './userDocument';
 
 export const getPrivateRecords = defineCallable('getPrivateRecords', (_request, caller) =>
   getDatabase().runTransaction(

@@ -1,16 +1,15 @@
-import { omit } from 'es-toolkit';
-
 import { paths } from '@/domain/paths';
 import { invalidateRevision } from '@/domain/shared/revision';
 import { DAY_MS } from '@/domain/shared/time';
+import { omit } from 'es-toolkit';
 
+import { readUser } from './userDocument';
 import { readCouple, writeCouple } from '../couple/coupleDocument';
 import { unlinkMembers } from '../couple/unlinkMembers';
 import { purgeInvitesAndBlocks } from '../invites/purge';
 import { purgeQuestionnaireResponses } from '../questionnaire/purge';
 import { purgeQuizContent } from '../quiz/purge';
 import { deleteDocument, getDatabase, writeDocument } from '../shared/database';
-import { readUser } from './userDocument';
 
 /** Far longer than an ID token's hour, so that an interrupted deletion can be finished. */
 const DELETION_MARKER_LIFETIME_MS = 30 * DAY_MS;

@@ -1,7 +1,7 @@
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { getCurrentUsage, usageSchema, type Usage } from '@/domain/account/usage';
 import { paths } from '@/domain/paths';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { readDocument, writeDocument } from '../shared/database';
 

@@ -1,8 +1,8 @@
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { userSchema, type User } from '@/domain/account/user';
 import { paths } from '@/domain/paths';
 import { RefusalError } from '@/domain/refusal';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { readDocument, writeDocument } from '../shared/database';
 

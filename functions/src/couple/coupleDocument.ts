@@ -1,8 +1,8 @@
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { coupleSchema, type Couple } from '@/domain/couple/couple';
 import { paths } from '@/domain/paths';
 import { RefusalError } from '@/domain/refusal';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { getDatabase, readDocument, writeDocument } from '../shared/database';
 

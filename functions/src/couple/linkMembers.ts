@@ -1,12 +1,12 @@
-import type { Transaction } from 'firebase-admin/firestore';
 
 import type { User } from '@/domain/account/user';
 import { coupleSchema, type Couple } from '@/domain/couple/couple';
 import { createCoupleId } from '@/domain/couple/coupleId';
+import type { Transaction } from 'firebase-admin/firestore';
 
-import { writeUser } from '../account/userDocument';
 import { readCouple, writeCouple } from './coupleDocument';
 import { readMember } from './member';
+import { writeUser } from '../account/userDocument';
 
 function joinCouple(user: User, coupleId: string): User {
   const pastCoupleIds = user.pastCoupleIds.filter((id) => id !== coupleId);

@@ -1,14 +1,14 @@
-import { isEqual } from 'es-toolkit';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import type { User } from '@/domain/account/user';
 import type { Member } from '@/domain/couple/couple';
 import { paths } from '@/domain/paths';
 import { personalityResultSchema, scoreTraits } from '@/domain/personality/result';
+import { isEqual } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
 
+import { readCouple, writeCouple } from './coupleDocument';
 import { readUser } from '../account/userDocument';
 import { getDatabase, readDocument } from '../shared/database';
-import { readCouple, writeCouple } from './coupleDocument';
 
 /** What a partner may see of `user`. Traits are scored here, not copied from the client. */
 export async function readMember(transaction: Transaction, user: User): Promise<Member> {

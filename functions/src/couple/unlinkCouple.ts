@@ -1,10 +1,10 @@
 import { RefusalError } from '@/domain/refusal';
 
+import { requireCouple } from './coupleDocument';
+import { unlinkMembers } from './unlinkMembers';
 import { requireUser } from '../account/userDocument';
 import { getDatabase } from '../shared/database';
 import { defineCallable } from '../shared/defineCallable';
-import { requireCouple } from './coupleDocument';
-import { unlinkMembers } from './unlinkMembers';
 
 export const unlinkCouple = defineCallable('unlinkCouple', ({ coupleId, linkedAt }, caller) =>
   getDatabase().runTransaction(async (transaction) => {

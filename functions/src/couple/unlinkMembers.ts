@@ -1,14 +1,14 @@
+import type { User } from '@/domain/account/user';
+import { getPartnerId, type Couple } from '@/domain/couple/couple';
 import { mapValues } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import type { User } from '@/domain/account/user';
-import { getPartnerId, type Couple } from '@/domain/couple/couple';
 
+import { writeCouple } from './coupleDocument';
 import { requireUser, writeUser } from '../account/userDocument';
 import { cancelOpenQuestionnaire } from '../questionnaire/cancelQuestionnaire';
 import { cancelOpenRound } from '../quiz/closeRound';
 import { withdrawPendingProposal } from '../rules/proposalDocument';
-import { writeCouple } from './coupleDocument';
 
 function leaveCouple(user: User, coupleId: string): User {
   return { ...user, coupleId: null, pastCoupleIds: [coupleId, ...user.pastCoupleIds] };

@@ -2,12 +2,12 @@ import { createCoupleId } from '@/domain/couple/coupleId';
 import { isInviteExpired } from '@/domain/invites/invite';
 import { RefusalError } from '@/domain/refusal';
 
+import { readPendingOutgoingInvite, requireIncomingInvite, writeInvite } from './inviteDocument';
 import { readUser, requireUser } from '../account/userDocument';
 import { requireCouple } from '../couple/coupleDocument';
 import { linkMembers } from '../couple/linkMembers';
 import { getDatabase } from '../shared/database';
 import { defineCallable } from '../shared/defineCallable';
-import { readPendingOutgoingInvite, requireIncomingInvite, writeInvite } from './inviteDocument';
 
 export const acceptInvite = defineCallable('acceptInvite', async ({ inviteId }, caller) => {
   const result = await getDatabase().runTransaction(async (transaction) => {

@@ -1,6 +1,6 @@
+import { paths } from '@/domain/paths';
 import type { Query } from 'firebase-admin/firestore';
 
-import { paths } from '@/domain/paths';
 
 import { getDatabase } from '../shared/database';
 

@@ -1,7 +1,7 @@
+import { readPendingOutgoingInvite, writeInvite } from './inviteDocument';
 import { requireUser, writeUser } from '../account/userDocument';
 import { getDatabase } from '../shared/database';
 import { defineCallable } from '../shared/defineCallable';
-import { readPendingOutgoingInvite, writeInvite } from './inviteDocument';
 
 export const cancelInvite = defineCallable('cancelInvite', ({ inviteId }, caller) =>
   getDatabase().runTransaction(async (transaction) => {

@@ -1,10 +1,10 @@
 import type { Block } from '@/domain/invites/invite';
 
+import { getBlockPath } from './blockDocument';
+import { requireIncomingInvite, writeInvite } from './inviteDocument';
 import { requireUser } from '../account/userDocument';
 import { getDatabase, writeDocument } from '../shared/database';
 import { defineCallable } from '../shared/defineCallable';
-import { getBlockPath } from './blockDocument';
-import { requireIncomingInvite, writeInvite } from './inviteDocument';
 
 /** Writes nothing that the inviter can read. */
 export const declineInvite = defineCallable('declineInvite', ({ inviteId, blocksSender }, caller) =>

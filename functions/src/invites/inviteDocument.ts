@@ -1,10 +1,10 @@
-import type { Query, Transaction } from 'firebase-admin/firestore';
 
 import type { User } from '@/domain/account/user';
 import { inviteSchema, type Invite } from '@/domain/invites/invite';
 import { paths } from '@/domain/paths';
 import { RefusalError } from '@/domain/refusal';
 import { DAY_MS } from '@/domain/shared/time';
+import type { Query, Transaction } from 'firebase-admin/firestore';
 
 import { getDatabase, readDocument, writeDocument } from '../shared/database';
 import type { Caller } from '../shared/defineCallable';

@@ -1,6 +1,6 @@
-import { deleteDocuments } from '../shared/database';
 import { queryBlocks } from './blockDocument';
 import { querySentInvites } from './inviteDocument';
+import { deleteDocuments } from '../shared/database';
 
 /** Invites addressed to the user stay: a change would tell their senders about the account. */
 export async function purgeInvitesAndBlocks(userId: string): Promise<void> {

@@ -1,6 +1,3 @@
-import { getAuth } from 'firebase-admin/auth';
-import type { Transaction } from 'firebase-admin/firestore';
-
 import {
   blockSchema,
   DAILY_INVITE_LIMIT,
@@ -8,12 +5,10 @@ import {
   isInviteExpired,
 } from '@/domain/invites/invite';
 import { RefusalError } from '@/domain/refusal';
+import { getAuth } from 'firebase-admin/auth';
+import type { Transaction } from 'firebase-admin/firestore';
 
-import { readUsage, writeUsage } from '../account/usageDocument';
-import { readUser, requireUser, writeUser } from '../account/userDocument';
-import { getAdminApp } from '../shared/adminApp';
-import { getDatabase, readDocument } from '../shared/database';
-import { defineCallable } from '../shared/defineCallable';
+
 import { getBlockPath } from './blockDocument';
 import {
   readInvite,
@@ -21,6 +16,11 @@ import {
   requireVerifiedEmail,
   writeInvite,
 } from './inviteDocument';
+import { readUsage, writeUsage } from '../account/usageDocument';
+import { readUser, requireUser, writeUser } from '../account/userDocument';
+import { getAdminApp } from '../shared/adminApp';
+import { getDatabase, readDocument } from '../shared/database';
+import { defineCallable } from '../shared/defineCallable';
 
 /** Read in place of a missing addressee, so that the reply time does not reveal an account. */
 const NONEXISTENT_USER_ID = 'nonexistent-user';

@@ -1,14 +1,14 @@
-import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Couple } from '@/domain/couple/couple';
 import type { Questionnaire } from '@/domain/questionnaire/questionnaire';
 import { RefusalError } from '@/domain/refusal';
 import { incrementRevision } from '@/domain/shared/revision';
+import type { Transaction } from 'firebase-admin/firestore';
 
+import { getQuestionnairePath, getResponsePath, readQuestionnaire } from './questionnaireDocument';
 import { runCoupleTransaction, writeCouple } from '../couple/coupleDocument';
 import { deleteDocument, updateDocument } from '../shared/database';
 import { defineCallable } from '../shared/defineCallable';
-import { getQuestionnairePath, getResponsePath, readQuestionnaire } from './questionnaireDocument';
 
 /** Deletes the unrevealed answers. Returns the changed couple, which the caller must write. */
 export function cancelOpenQuestionnaire(

@@ -1,6 +1,6 @@
+import { paths } from '@/domain/paths';
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { paths } from '@/domain/paths';
 
 import { getDatabase, rewriteDocuments } from '../shared/database';
 

@@ -1,4 +1,3 @@
-import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Couple } from '@/domain/couple/couple';
 import { paths } from '@/domain/paths';
@@ -11,6 +10,7 @@ import {
 } from '@/domain/questionnaire/questionnaire';
 import type { RuleItem } from '@/domain/rules/item';
 import { incrementRevision } from '@/domain/shared/revision';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { writeCouple } from '../couple/coupleDocument';
 import { readDocument, writeDocument } from '../shared/database';

@@ -2,9 +2,9 @@ import { RefusalError } from '@/domain/refusal';
 import { getOfferedQuestions } from '@/domain/rules/bank';
 import { isSameHousehold } from '@/domain/rules/household';
 
+import { readQuestionnaire, writeQuestionnaire } from './questionnaireDocument';
 import { runCoupleTransaction } from '../couple/coupleDocument';
 import { defineCallable } from '../shared/defineCallable';
-import { readQuestionnaire, writeQuestionnaire } from './questionnaireDocument';
 
 export const startQuestionnaire = defineCallable('startQuestionnaire', (request, caller) =>
   runCoupleTransaction(request.coupleId, caller.id, async (transaction, couple) => {

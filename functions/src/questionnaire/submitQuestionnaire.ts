@@ -3,15 +3,15 @@ import { RefusalError } from '@/domain/refusal';
 import { buildItems } from '@/domain/rules/buildItems';
 import { areSameAnswers } from '@/domain/rules/item';
 
-import { runCoupleTransaction } from '../couple/coupleDocument';
-import { deleteDocument, writeDocument } from '../shared/database';
-import { defineCallable } from '../shared/defineCallable';
 import {
   getResponsePath,
   readPrivateResponse,
   readQuestionnaire,
   writeQuestionnaire,
 } from './questionnaireDocument';
+import { runCoupleTransaction } from '../couple/coupleDocument';
+import { deleteDocument, writeDocument } from '../shared/database';
+import { defineCallable } from '../shared/defineCallable';
 
 /** Stores the first member's answers privately. The second member's submission reveals both. */
 export const submitQuestionnaire = defineCallable('submitQuestionnaire', (request, caller) =>

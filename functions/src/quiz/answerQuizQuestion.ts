@@ -1,15 +1,15 @@
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { getPartnerId, type Couple } from '@/domain/couple/couple';
 import { findAnswer, redactQuestions, type QuizAnswer } from '@/domain/quiz/question';
 import { RefusalError } from '@/domain/refusal';
+import type { Transaction } from 'firebase-admin/firestore';
 
-import { runCoupleTransaction, writeCouple } from '../couple/coupleDocument';
-import { writeDocument } from '../shared/database';
-import { defineCallable } from '../shared/defineCallable';
 import { closeOpenRound } from './closeRound';
 import { readGuesserQuiz, type GuesserQuiz } from './getPartnerQuiz';
 import { getAnswersPath } from './privateDocuments';
+import { runCoupleTransaction, writeCouple } from '../couple/coupleDocument';
+import { writeDocument } from '../shared/database';
+import { defineCallable } from '../shared/defineCallable';
 
 /** Stores a guesser's answers, and finishes the round if they were the last ones missing. */
 async function recordAnswers(

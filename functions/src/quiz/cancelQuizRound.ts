@@ -1,9 +1,9 @@
 import { RefusalError } from '@/domain/refusal';
 
-import { runCoupleTransaction, writeCouple } from '../couple/coupleDocument';
-import { defineCallable } from '../shared/defineCallable';
 import { cancelOpenRound } from './closeRound';
 import { readRound } from './roundDocument';
+import { runCoupleTransaction, writeCouple } from '../couple/coupleDocument';
+import { defineCallable } from '../shared/defineCallable';
 
 export const cancelQuizRound = defineCallable('cancelQuizRound', (request, caller) =>
   runCoupleTransaction(request.coupleId, caller.id, async (transaction, couple) => {

@@ -1,12 +1,12 @@
-import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Couple } from '@/domain/couple/couple';
 import type { QuizRound } from '@/domain/quiz/round';
 import { incrementRevision } from '@/domain/shared/revision';
+import type { Transaction } from 'firebase-admin/firestore';
 
-import { deleteDocument, updateDocument } from '../shared/database';
 import { getAnswersPath, getQuestionsPath } from './privateDocuments';
 import { getRoundPath } from './roundDocument';
+import { deleteDocument, updateDocument } from '../shared/database';
 
 type RoundOutcome = Pick<QuizRound, 'questions' | 'answers'> & { status: 'done' | 'cancelled' };
 

@@ -1,14 +1,14 @@
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { getPartnerId, type Couple } from '@/domain/couple/couple';
 import { redactQuestions } from '@/domain/quiz/question';
 import type { QuizRound } from '@/domain/quiz/round';
 import { RefusalError } from '@/domain/refusal';
+import type { Transaction } from 'firebase-admin/firestore';
 
-import { runCoupleTransaction } from '../couple/coupleDocument';
-import { defineCallable } from '../shared/defineCallable';
 import { readAnswers, readQuestions } from './privateDocuments';
 import { readRound } from './roundDocument';
+import { runCoupleTransaction } from '../couple/coupleDocument';
+import { defineCallable } from '../shared/defineCallable';
 
 /** The questions that one member guesses, with that member's answers so far. */
 export type GuesserQuiz = Pick<QuizRound, 'questions' | 'answers'>;

@@ -1,9 +1,9 @@
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { paths } from '@/domain/paths';
 import type { RoundRequest } from '@/domain/quiz/callables';
 import type { QuizAnswer, QuizQuestion } from '@/domain/quiz/question';
 import { quizRoundSchema } from '@/domain/quiz/round';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { readDocument } from '../shared/database';
 

@@ -1,8 +1,8 @@
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { paths } from '@/domain/paths';
 import type { RoundRequest } from '@/domain/quiz/callables';
 import { quizRoundSchema, type QuizRound } from '@/domain/quiz/round';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { readDocument } from '../shared/database';
 

@@ -1,15 +1,15 @@
-import { shuffle } from 'es-toolkit';
 
 import { QUIZ_PROMPTS_BY_THEME } from '@/domain/quiz/bank';
 import type { QuizRound } from '@/domain/quiz/round';
 import { selectPrompts } from '@/domain/quiz/selectPrompts';
 import { RefusalError } from '@/domain/refusal';
 import { incrementRevision } from '@/domain/shared/revision';
+import { shuffle } from 'es-toolkit';
 
+import { getRoundPath, readRound } from './roundDocument';
 import { runCoupleTransaction, writeCouple } from '../couple/coupleDocument';
 import { writeDocument } from '../shared/database';
 import { defineCallable } from '../shared/defineCallable';
-import { getRoundPath, readRound } from './roundDocument';
 
 export const startQuizRound = defineCallable('startQuizRound', (request, caller) =>
   runCoupleTransaction(request.coupleId, caller.id, async (transaction, couple) => {

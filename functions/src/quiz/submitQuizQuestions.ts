@@ -1,17 +1,17 @@
-import { isEqual, shuffle, zip } from 'es-toolkit';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Couple } from '@/domain/couple/couple';
 import type { QuestionInput, QuizQuestion } from '@/domain/quiz/question';
 import type { QuizRound } from '@/domain/quiz/round';
 import { RefusalError } from '@/domain/refusal';
 import { incrementRevision } from '@/domain/shared/revision';
+import { isEqual, shuffle, zip } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
 
+import { getQuestionsPath, readQuestions } from './privateDocuments';
+import { getRoundPath, readRound } from './roundDocument';
 import { runCoupleTransaction, writeCouple } from '../couple/coupleDocument';
 import { updateDocument, writeDocument } from '../shared/database';
 import { defineCallable } from '../shared/defineCallable';
-import { getQuestionsPath, readQuestions } from './privateDocuments';
-import { getRoundPath, readRound } from './roundDocument';
 
 /** Shuffles the choices, because authors tend to type the correct one first. */
 function createQuestion(input: QuestionInput, promptId: string, authorId: string): QuizQuestion {

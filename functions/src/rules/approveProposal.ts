@@ -1,15 +1,15 @@
-import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Couple } from '@/domain/couple/couple';
 import { RefusalError } from '@/domain/refusal';
 import { getReviewIntervalMonths } from '@/domain/reviewDate/reviewDate';
 import type { ProposalReply } from '@/domain/rules/callables';
 import { stampItems, type RuleProposal } from '@/domain/rules/proposal';
+import type { Transaction } from 'firebase-admin/firestore';
 
-import { runCoupleTransaction } from '../couple/coupleDocument';
-import { defineCallable } from '../shared/defineCallable';
 import { createFingerprint } from './fingerprint';
 import { readProposal, requireDecidableProposal, writeProposal } from './proposalDocument';
+import { runCoupleTransaction } from '../couple/coupleDocument';
+import { defineCallable } from '../shared/defineCallable';
 
 async function activateProposal(
   transaction: Transaction,

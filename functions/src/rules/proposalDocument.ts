@@ -1,4 +1,3 @@
-import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Couple } from '@/domain/couple/couple';
 import { paths } from '@/domain/paths';
@@ -6,6 +5,7 @@ import { RefusalError } from '@/domain/refusal';
 import type { ProposalReply, ProposalRequest } from '@/domain/rules/callables';
 import { ruleProposalSchema, type RuleProposal } from '@/domain/rules/proposal';
 import { incrementRevision } from '@/domain/shared/revision';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { writeCouple } from '../couple/coupleDocument';
 import { readDocument, updateDocument, writeDocument } from '../shared/database';

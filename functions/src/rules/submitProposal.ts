@@ -7,9 +7,9 @@ import { areSameAnswers, indexByKey } from '@/domain/rules/item';
 import { findOpenRequiredQuestion } from '@/domain/rules/progress';
 import { isSameRuleSet, type RuleProposal, type RuleSet } from '@/domain/rules/proposal';
 
+import { readProposal, writeProposal } from './proposalDocument';
 import { runCoupleTransaction } from '../couple/coupleDocument';
 import { defineCallable } from '../shared/defineCallable';
-import { readProposal, writeProposal } from './proposalDocument';
 
 type SubmitRequest = ParsedRequest<'submitProposal'>;
 

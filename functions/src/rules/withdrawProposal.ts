@@ -1,8 +1,8 @@
 import { RefusalError } from '@/domain/refusal';
 
+import { requireDecidableProposal, writeProposal } from './proposalDocument';
 import { runCoupleTransaction } from '../couple/coupleDocument';
 import { defineCallable } from '../shared/defineCallable';
-import { requireDecidableProposal, writeProposal } from './proposalDocument';
 
 export const withdrawProposal = defineCallable('withdrawProposal', (request, caller) =>
   runCoupleTransaction(request.coupleId, caller.id, async (transaction, couple) => {

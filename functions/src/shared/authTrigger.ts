@@ -1,6 +1,6 @@
+import { FUNCTIONS_REGION } from '@/domain/shared/callable';
 import { region, type auth } from 'firebase-functions/v1';
 
-import { FUNCTIONS_REGION } from '@/domain/shared/callable';
 
 import { MAX_INSTANCES } from './globalOptions';
 

@@ -1,3 +1,4 @@
+import type { Schema } from '@/domain/shared/primitives';
 import {
   getFirestore,
   type DocumentData,
@@ -7,7 +8,6 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 
-import type { Schema } from '@/domain/shared/primitives';
 
 import { getAdminApp } from './adminApp';
 

@@ -1,3 +1,11 @@
+import {
+  callables,
+  isDeclaredRefusal,
+  type CallableName,
+  type CallableReply,
+  type ParsedRequest,
+} from '@/domain/callables';
+import { RefusalError } from '@/domain/refusal';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import {
   HttpsError,
@@ -7,14 +15,6 @@ import {
   type CallableRequest,
 } from 'firebase-functions/https';
 
-import {
-  callables,
-  isDeclaredRefusal,
-  type CallableName,
-  type CallableReply,
-  type ParsedRequest,
-} from '@/domain/callables';
-import { RefusalError } from '@/domain/refusal';
 
 /** The size limit of a Firestore document; no valid request is larger. */
 const MAX_REQUEST_BYTES = 1024 * 1024;

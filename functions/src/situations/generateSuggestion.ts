@@ -1,4 +1,3 @@
-import { warn } from 'firebase-functions/logger';
 
 import { getCoupleIds } from '@/domain/account/user';
 import { RefusalError } from '@/domain/refusal';
@@ -12,13 +11,14 @@ import {
   MODEL_TIMEOUT_MS,
   type SituationRequest,
 } from '@/domain/situations/request';
+import { warn } from 'firebase-functions/logger';
 
+import { ModelError, requestCompletion } from './modelClient';
+import { reserveRequest, settleRequest } from './requestDocument';
 import { requireUser } from '../account/userDocument';
 import { readCouple } from '../couple/coupleDocument';
 import { getDatabase } from '../shared/database';
 import { defineCallable } from '../shared/defineCallable';
-import { ModelError, requestCompletion } from './modelClient';
-import { reserveRequest, settleRequest } from './requestDocument';
 
 /** The names to redact: the user's, and those of their current and former partners. */
 function readDisplayNames(userId: string): Promise<string[]> {

@@ -1,6 +1,6 @@
+import type { Prompt } from '@/domain/situations/prompt';
 import { z } from 'zod/v3';
 
-import type { Prompt } from '@/domain/situations/prompt';
 
 const modelSettingsSchema = z.object({
   AI_ENDPOINT_URL: z.string().url(),

@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit';
 
 import { paths } from '@/domain/paths';
 import { RefusalError } from '@/domain/refusal';
@@ -10,6 +9,7 @@ import {
   situationRequestSchema,
   type SituationRequest,
 } from '@/domain/situations/request';
+import { isEqual } from 'es-toolkit';
 
 import { readUsage, writeUsage } from '../account/usageDocument';
 import { requireUser } from '../account/userDocument';

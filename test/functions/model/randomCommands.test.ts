@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { createAccount } from '@/dev/seed/accounts';
 import { callAs } from '@/dev/seed/callAs';
 
-import { getOutcome } from '../support/outcomes';
 import { COMMAND_WEIGHTS, createRequests } from './commands';
 import { expectInvariants, fetchState } from './state';
+import { getOutcome } from '../support/outcomes';
 
 const COMMANDS_PER_RUN = 200;
 const RUN_COUNT = Math.ceil(

@@ -1,0 +1,37 @@
+import { test as base, expect } from '@playwright/test';
+
+import { createDevice, MESSAGES, signIn } from '../../browser/device';
+
+export const test = base.extend({
+  /** Set by tests that cause refused or failed requests, which the browser logs as errors. */
+  expectsNetworkErrors: [false, { option: true }],
+
+  /** Opens the app in its own browser context, signed in as `account` if one is given. */
+  openApp: async ({ browser, expectsNetworkErrors }, provide) => {
+    const pages = [];
+    const errors = [];
+
+    await provide(async (account, { path, language = 'en', ...contextOptions } = {}) => {
+      const page = await createDevice(browser, { locale: language, ...contextOptions });
+      pages.push(page);
+      page.on('pageerror', (error) => errors.push(error.stack));
+      page.on('console', (message) => {
+        const isExpected =
+          expectsNetworkErrors && message.text().startsWith('Failed to load resource');
+        if (message.type() === 'error' && !isExpected)
+          errors.push(`${message.text()} at ${message.location().url}`);
+      });
+      await page.goto('/');
+      if (account) await signIn(page, account.email, MESSAGES[language]);
+      if (path) await page.goto(path);
+      return page;
+    });
+
+    const errorsBeforeClose = [...errors];
+    await Promise.all(pages.map((page) => page.context().close()));
+    expect(errorsBeforeClose).toEqual([]);
+  },
+});
+
+export { expect };
+export * from '../../browser/device';
