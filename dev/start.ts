@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 
+import { modelSettingsSchema } from '@/functions/src/situations/modelClient';
 import { EXPO_ENVIRONMENT, reportFailure, runCommand } from '@/test/emulator/commands';
 import { EMULATOR_LOG_PATH, runWithBackend, type ModelSettings } from '@/test/emulator/launcher';
 import { requireFreePort } from '@/test/emulator/preflight';
@@ -10,10 +11,11 @@ import { seedSampleData } from './seed/sampleData';
 
 /** Undefined unless the environment points at a real model. */
 function readModelSettings(): ModelSettings | undefined {
-  const { AI_ENDPOINT_URL, AI_MODEL, AI_API_KEY } = process.env;
-  if (AI_ENDPOINT_URL && AI_MODEL && AI_API_KEY) return { AI_ENDPOINT_URL, AI_MODEL, AI_API_KEY };
-  if (AI_ENDPOINT_URL) throw new Error('AI_ENDPOINT_URL also needs AI_MODEL and AI_API_KEY.');
-  return undefined;
+  if (!process.env.AI_ENDPOINT_URL) return undefined;
+  const { data: modelSettings } = modelSettingsSchema.safeParse(process.env);
+  if (!modelSettings)
+    throw new Error('AI_ENDPOINT_URL must be a URL, and needs AI_MODEL and AI_API_KEY.');
+  return modelSettings;
 }
 
 function printInstructions(): void {

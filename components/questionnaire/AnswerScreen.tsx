@@ -47,7 +47,9 @@ export function AnswerScreen({
   );
   const [problem, setProblem] = useState<DraftProblem | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
-  const submit = useAction(() => submitQuestionnaire(questionnaire, editor.getDraft()));
+  const submit = useAction(() =>
+    submitQuestionnaire(questionnaire, finalizeItems(editor.getDraft().items)),
+  );
   // The cards read their initial text once, so they wait for the stored draft.
   const questions =
     answerCount === undefined ? [] : questionIds.flatMap((id) => findQuestion(id) ?? []);

@@ -1,4 +1,3 @@
-
 import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
 import { Backdrop } from '@/components/shared/screen/Backdrop';

@@ -2,7 +2,6 @@ import { Caption } from '@/components/shared/Text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-
 export function PlaceholderAd(): ReactNode {
   return (
     <View

@@ -2,7 +2,6 @@ import type { FirebaseClient } from '@/lib/firebase/createClient';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-
 import { getOrigin, LOOPBACK_HOST, PORTS } from '../endpoints';
 
 /** The emulators run on the machine that serves the bundle. */

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 
-
 import { colors } from '@/constants/colors';
 import { getLaunchOptions } from '@/test/browser/chromium';
 import { reportFailure } from '@/test/emulator/commands';

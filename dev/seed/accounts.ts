@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-
 import type { NewUser } from '@/domain/account/user';
 import { paths } from '@/domain/paths';
 import { scoreTraits, type PersonalityResult } from '@/domain/personality/result';

@@ -8,4 +8,4 @@ process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${PORTS.firestore}`;
 process.env.METADATA_SERVER_DETECTION = 'none';
 
 /** The emulator's Firestore, without security rules. */
-export const adminDatabase = getFirestore(initializeApp({ projectId: PROJECT_ID }));
+export const adminDatabase = getFirestore(initializeApp({ projectId: PROJECT_ID }, 'seed'));

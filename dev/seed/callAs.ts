@@ -1,4 +1,3 @@
-
 import {
   callables,
   isDeclaredRefusal,

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-
 import { userSchema } from '@/domain/account/user';
 import type { CallableRequest } from '@/domain/callables';
 import { paths } from '@/domain/paths';

@@ -1,4 +1,3 @@
-
 import { formatYen } from '@/domain/shared/format';
 import type { Language, LocalizedText } from '@/domain/shared/language';
 import type { Prompt } from '@/domain/situations/prompt';

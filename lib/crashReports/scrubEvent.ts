@@ -1,8 +1,8 @@
 import type { ErrorEvent, Exception, StackFrame } from '@sentry/react-native';
 
-/** A line of a multi-line message can be misread as a frame, but has no position. */
-function hasPosition({ lineno, colno }: StackFrame): boolean {
-  return lineno !== undefined && colno !== undefined;
+/** A line of a multi-line message can be misread as a frame, but does not name a bundle. */
+function isBundleFrame({ filename = '' }: StackFrame): boolean {
+  return /^(app|https?):\/\/\S+\.(js|bundle|jsbundle)$/.test(filename);
 }
 
 function scrubFrame({
@@ -19,7 +19,7 @@ function scrubException({ type, mechanism, stacktrace }: Exception): Exception {
   return {
     type,
     mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
-    stacktrace: { frames: stacktrace?.frames?.filter(hasPosition).map(scrubFrame) },
+    stacktrace: { frames: stacktrace?.frames?.filter(isBundleFrame).map(scrubFrame) },
   };
 }
 

@@ -6,7 +6,8 @@ import {
   questionnaireSchema,
   type Questionnaire,
 } from '@/domain/questionnaire/questionnaire';
-import { finalizeItems, type AnswerSet } from '@/domain/rules/draft';
+import type { AnswerSet } from '@/domain/rules/draft';
+import type { RuleAnswer } from '@/domain/rules/item';
 
 import { CACHE_BUDGETS } from './cacheBudgets';
 import { CachedCollection } from './core/cachedCollection';
@@ -42,10 +43,10 @@ export async function startQuestionnaire(
 
 export async function submitQuestionnaire(
   questionnaire: Questionnaire,
-  answers: AnswerSet,
+  answers: RuleAnswer[],
 ): Promise<void> {
   const { coupleId, id: questionnaireId, questionIds } = questionnaire;
-  const items = finalizeItems(answers.items).filter(({ key }) => questionIds.includes(key));
+  const items = answers.filter(({ key }) => questionIds.includes(key));
   const reply = await sendCommand('submitQuestionnaire', { coupleId, questionnaireId, items });
   questionnaires.insert(coupleId, reply.questionnaire);
   questionnaireDrafts.set(getQuestionnaireDraftId(questionnaire), null);

@@ -33,8 +33,9 @@ export function getExportUrl({ port }: WebExport): string {
 }
 
 /** Exports must be built one at a time, because NativeWind shares a cache between them. */
-export function buildExport({ projectDirectory, settings }: WebExport): Promise<void> {
-  return runCommand(
+export async function buildExport({ projectDirectory, settings }: WebExport): Promise<void> {
+  if (process.env.REUSE_EXPORTS) return;
+  await runCommand(
     ['expo', 'export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY, projectDirectory],
     {
       environment: { ...EXPO_ENVIRONMENT, ...settings },

@@ -130,11 +130,11 @@ test.describe('the agreement', { tag: '@document' }, () => {
 
     await pressButtons(ken, /Hanaさんの提案を確認する/);
     await expect(getGroup(ken, '日曜日')).toContainText(
-      /一緒に朝食をとる。.*We eat breakfast together\./,
+      /一緒に朝食をとる。.*We eat breakfast together\./s,
     );
     await pressButtons(ken, '承認する', 'このルールを承認する');
     await expect(getGroup(hana, 'Sundays')).toContainText(
-      /We eat breakfast together\..*一緒に朝食をとる。/,
+      /We eat breakfast together\..*一緒に朝食をとる。/s,
     );
   });
 

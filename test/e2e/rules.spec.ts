@@ -10,7 +10,6 @@ import {
   getHeading,
   getRadio,
   getText,
-  openTab,
   test,
 } from './support/fixtures';
 import {

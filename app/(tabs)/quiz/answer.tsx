@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { CoupleGate } from '@/components/couple/CoupleGate';
-import { GuessScreen } from '@/components/quiz/GuessScreen';
+import { GuessScreen } from '@/components/featureScreens';
 import { OpenRoundGate } from '@/components/quiz/OpenRoundGate';
 
 export default function QuizAnswerRoute(): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { CoupleGate } from '@/components/couple/CoupleGate';
-import { PastRoundsScreen } from '@/components/quiz/PastRoundsScreen';
+import { PastRoundsScreen } from '@/components/featureScreens';
 
 export default function PastRoundsRoute(): ReactNode {
   return (

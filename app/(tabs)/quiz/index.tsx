@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { CoupleGate } from '@/components/couple/CoupleGate';
-import { QuizScreen } from '@/components/quiz/QuizScreen';
+import { QuizScreen } from '@/components/featureScreens';
 
 export default function QuizRoute(): ReactNode {
   return (

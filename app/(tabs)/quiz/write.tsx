@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { CoupleGate } from '@/components/couple/CoupleGate';
+import { WriterScreen } from '@/components/featureScreens';
 import { OpenRoundGate } from '@/components/quiz/OpenRoundGate';
-import { WriterScreen } from '@/components/quiz/WriterScreen';
 
 export default function QuizWriterRoute(): ReactNode {
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { CoupleGate } from '@/components/couple/CoupleGate';
-import { CompareScreen } from '@/components/rules/history/CompareScreen';
+import { CompareScreen } from '@/components/featureScreens';
 
 export default function CompareRoute(): ReactNode {
   return (

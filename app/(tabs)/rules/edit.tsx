@@ -2,8 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { CoupleGate } from '@/components/couple/CoupleGate';
-import { DraftEditor } from '@/components/rules/editor/DraftEditor';
-import { RuleDraftGate } from '@/components/rules/editor/RuleDraftGate';
+import { EditorScreen } from '@/components/featureScreens';
 import { topicSchema } from '@/domain/rules/topics';
 
 export default function RuleEditorRoute(): ReactNode {
@@ -11,9 +10,7 @@ export default function RuleEditorRoute(): ReactNode {
   const initialTopic = topicSchema.catch('money').parse(topic);
   return (
     <CoupleGate feature="rules">
-      <RuleDraftGate>
-        {(draft) => <DraftEditor draft={draft} initialTopic={initialTopic} />}
-      </RuleDraftGate>
+      <EditorScreen initialTopic={initialTopic} />
     </CoupleGate>
   );
 }

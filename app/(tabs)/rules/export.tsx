@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ExportScreen } from '@/components/agreement/ExportScreen';
 import { CoupleGate } from '@/components/couple/CoupleGate';
+import { ExportScreen } from '@/components/featureScreens';
 
 export default function ExportRoute(): ReactNode {
   const { versionNo } = useLocalSearchParams<{ versionNo: string }>();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { CoupleGate } from '@/components/couple/CoupleGate';
-import { HistoryScreen } from '@/components/rules/history/HistoryScreen';
+import { HistoryScreen } from '@/components/featureScreens';
 
 export default function HistoryRoute(): ReactNode {
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { CoupleGate } from '@/components/couple/CoupleGate';
-import { RulesScreen } from '@/components/rules/RulesScreen';
+import { RulesScreen } from '@/components/featureScreens';
 
 export default function RulesRoute(): ReactNode {
   return (

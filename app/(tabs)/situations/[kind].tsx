@@ -2,10 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SituationForm } from '@/components/featureScreens';
 import { HelpCard } from '@/components/safety/HelpCard';
 import { Screen } from '@/components/shared/screen/Screen';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { SituationForm } from '@/components/situations/SituationForm';
 import { situationKindSchema } from '@/domain/situations/definitions';
 
 export default function SituationFormRoute(): ReactNode {

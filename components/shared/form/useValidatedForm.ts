@@ -64,5 +64,11 @@ export function useValidatedForm<Values, Output>({
     return subscription.unsubscribe;
   }, [api]);
 
-  return { ...action, run: () => void api.handleSubmit(), api, defaultValues, focusHandlers };
+  function submit(): void {
+    // handleSubmit stops at existing errors, and would miss a field that mounted since.
+    void api.validate('change');
+    void api.handleSubmit();
+  }
+
+  return { ...action, run: submit, api, defaultValues, focusHandlers };
 }

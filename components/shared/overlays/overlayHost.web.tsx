@@ -1,17 +1,13 @@
 import { useEffect, type ComponentProps, type ReactNode } from 'react';
-import { create } from 'zustand';
 
 import { reportUnexpectedError } from '@/lib/crashReports';
+import { createDeferredModule } from '@/lib/deferredModule';
 
-import type * as AnimatedOverlays from './animatedOverlays';
+import type { SheetPanel } from './animatedOverlays';
 
-const useOverlayStore = create<{ overlays?: typeof AnimatedOverlays }>(() => ({}));
-
-async function loadOverlays(): Promise<typeof AnimatedOverlays> {
-  const overlays = await import('./animatedOverlays');
-  useOverlayStore.setState({ overlays });
-  return overlays;
-}
+const { load: loadOverlays, useModule: useOverlays } = createDeferredModule(
+  () => import('./animatedOverlays'),
+);
 
 export function showToast(message: string): void {
   loadOverlays()
@@ -19,8 +15,8 @@ export function showToast(message: string): void {
     .catch(reportUnexpectedError);
 }
 
-export function Sheet(props: ComponentProps<typeof AnimatedOverlays.SheetPanel>): ReactNode {
-  const { overlays } = useOverlayStore();
+export function Sheet(props: ComponentProps<typeof SheetPanel>): ReactNode {
+  const overlays = useOverlays();
   const { onClose } = props;
   useEffect(() => {
     if (!overlays) loadOverlays().catch(onClose);
@@ -29,7 +25,7 @@ export function Sheet(props: ComponentProps<typeof AnimatedOverlays.SheetPanel>)
 }
 
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
-  const { overlays } = useOverlayStore();
+  const overlays = useOverlays();
   return (
     <>
       {children}

@@ -1,4 +1,3 @@
-
 import { getCurrentUsage, usageSchema, type Usage } from '@/domain/account/usage';
 import { paths } from '@/domain/paths';
 import type { Transaction } from 'firebase-admin/firestore';

@@ -1,4 +1,3 @@
-
 import { userSchema, type User } from '@/domain/account/user';
 import { paths } from '@/domain/paths';
 import { RefusalError } from '@/domain/refusal';

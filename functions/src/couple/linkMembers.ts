@@ -1,4 +1,3 @@
-
 import type { User } from '@/domain/account/user';
 import { coupleSchema, type Couple } from '@/domain/couple/couple';
 import { createCoupleId } from '@/domain/couple/coupleId';

@@ -1,4 +1,3 @@
-
 import type { User } from '@/domain/account/user';
 import type { Member } from '@/domain/couple/couple';
 import { paths } from '@/domain/paths';

@@ -3,7 +3,6 @@ import { getPartnerId, type Couple } from '@/domain/couple/couple';
 import { mapValues } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
-
 import { writeCouple } from './coupleDocument';
 import { requireUser, writeUser } from '../account/userDocument';
 import { cancelOpenQuestionnaire } from '../questionnaire/cancelQuestionnaire';

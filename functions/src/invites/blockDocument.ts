@@ -1,7 +1,6 @@
 import { paths } from '@/domain/paths';
 import type { Query } from 'firebase-admin/firestore';
 
-
 import { getDatabase } from '../shared/database';
 
 export function getBlockPath(blockerId: string, blockedId: string): string {

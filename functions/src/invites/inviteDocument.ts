@@ -1,4 +1,3 @@
-
 import type { User } from '@/domain/account/user';
 import { inviteSchema, type Invite } from '@/domain/invites/invite';
 import { paths } from '@/domain/paths';

@@ -8,7 +8,6 @@ import { RefusalError } from '@/domain/refusal';
 import { getAuth } from 'firebase-admin/auth';
 import type { Transaction } from 'firebase-admin/firestore';
 
-
 import { getBlockPath } from './blockDocument';
 import {
   readInvite,

@@ -1,4 +1,3 @@
-
 import type { Couple } from '@/domain/couple/couple';
 import type { Questionnaire } from '@/domain/questionnaire/questionnaire';
 import { RefusalError } from '@/domain/refusal';

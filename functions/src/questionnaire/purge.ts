@@ -1,7 +1,6 @@
 import { paths } from '@/domain/paths';
 import { FieldValue } from 'firebase-admin/firestore';
 
-
 import { getDatabase, rewriteDocuments } from '../shared/database';
 
 /** Removes the member's revealed answers. Unlinking has already removed the unrevealed ones. */

@@ -1,4 +1,3 @@
-
 import { getPartnerId, type Couple } from '@/domain/couple/couple';
 import { findAnswer, redactQuestions, type QuizAnswer } from '@/domain/quiz/question';
 import { RefusalError } from '@/domain/refusal';

@@ -1,4 +1,3 @@
-
 import type { Couple } from '@/domain/couple/couple';
 import type { QuizRound } from '@/domain/quiz/round';
 import { incrementRevision } from '@/domain/shared/revision';

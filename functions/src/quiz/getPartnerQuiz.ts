@@ -1,4 +1,3 @@
-
 import { getPartnerId, type Couple } from '@/domain/couple/couple';
 import { redactQuestions } from '@/domain/quiz/question';
 import type { QuizRound } from '@/domain/quiz/round';

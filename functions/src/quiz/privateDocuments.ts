@@ -1,4 +1,3 @@
-
 import { paths } from '@/domain/paths';
 import type { RoundRequest } from '@/domain/quiz/callables';
 import type { QuizAnswer, QuizQuestion } from '@/domain/quiz/question';

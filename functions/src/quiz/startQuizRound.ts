@@ -1,4 +1,3 @@
-
 import { QUIZ_PROMPTS_BY_THEME } from '@/domain/quiz/bank';
 import type { QuizRound } from '@/domain/quiz/round';
 import { selectPrompts } from '@/domain/quiz/selectPrompts';

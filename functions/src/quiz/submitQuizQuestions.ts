@@ -1,4 +1,3 @@
-
 import type { Couple } from '@/domain/couple/couple';
 import type { QuestionInput, QuizQuestion } from '@/domain/quiz/question';
 import type { QuizRound } from '@/domain/quiz/round';

@@ -1,4 +1,3 @@
-
 import type { Couple } from '@/domain/couple/couple';
 import { RefusalError } from '@/domain/refusal';
 import { getReviewIntervalMonths } from '@/domain/reviewDate/reviewDate';

@@ -1,4 +1,3 @@
-
 import type { Couple } from '@/domain/couple/couple';
 import { paths } from '@/domain/paths';
 import { RefusalError } from '@/domain/refusal';

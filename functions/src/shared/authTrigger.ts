@@ -1,7 +1,6 @@
 import { FUNCTIONS_REGION } from '@/domain/shared/callable';
 import { region, type auth } from 'firebase-functions/v1';
 
-
 import { MAX_INSTANCES } from './globalOptions';
 
 /** Auth triggers use the v1 API, which ignores the global options. A handler may run twice. */

@@ -8,7 +8,6 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 
-
 import { getAdminApp } from './adminApp';
 
 const PAGE_SIZE = 200;

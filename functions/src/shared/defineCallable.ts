@@ -15,7 +15,6 @@ import {
   type CallableRequest,
 } from 'firebase-functions/https';
 
-
 /** The size limit of a Firestore document; no valid request is larger. */
 const MAX_REQUEST_BYTES = 1024 * 1024;
 

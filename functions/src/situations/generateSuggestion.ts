@@ -1,4 +1,3 @@
-
 import { getCoupleIds } from '@/domain/account/user';
 import { RefusalError } from '@/domain/refusal';
 import { hasSafetyConcern } from '@/domain/safety/concern';

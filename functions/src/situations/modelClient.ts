@@ -1,8 +1,7 @@
 import type { Prompt } from '@/domain/situations/prompt';
 import { z } from 'zod/v3';
 
-
-const modelSettingsSchema = z.object({
+export const modelSettingsSchema = z.object({
   AI_ENDPOINT_URL: z.string().url(),
   AI_MODEL: z.string().min(1),
   AI_API_KEY: z.string().min(1),

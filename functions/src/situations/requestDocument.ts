@@ -1,4 +1,3 @@
-
 import { paths } from '@/domain/paths';
 import { RefusalError } from '@/domain/refusal';
 import { DAY_MS } from '@/domain/shared/time';

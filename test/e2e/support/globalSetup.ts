@@ -8,7 +8,7 @@ import {
 export default async function serveWebExports() {
   const stopServers = [];
   for (const webExport of [DEV_EXPORT, PRODUCTION_EXPORT]) {
-    if (!process.env.REUSE_EXPORTS) await buildExport(webExport);
+    await buildExport(webExport);
     stopServers.push(await startExportServer(webExport));
   }
   return () => stopServers.forEach((stopServer) => stopServer());

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PersonalityResults } from '@/components/personality/PersonalityResults';
+import { PersonalityResults } from '@/components/featureScreens';
 import { Button } from '@/components/shared/Button';
 import { LoadBoundary } from '@/components/shared/LoadBoundary';
 import { Screen } from '@/components/shared/screen/Screen';

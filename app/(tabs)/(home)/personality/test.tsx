@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PersonalityForm } from '@/components/personality/PersonalityForm';
+import { PersonalityForm } from '@/components/featureScreens';
 import { Notice } from '@/components/shared/Notice';
 import { Screen } from '@/components/shared/screen/Screen';
 

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { CoupleGate } from '@/components/couple/CoupleGate';
-import { ResultsScreen } from '@/components/quiz/ResultsScreen';
+import { ResultsScreen } from '@/components/featureScreens';
 
 export default function QuizResultsRoute(): ReactNode {
   const { roundId } = useLocalSearchParams<{ roundId: string }>();

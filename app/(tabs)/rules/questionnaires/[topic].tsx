@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { CoupleGate } from '@/components/couple/CoupleGate';
-import { QuestionnaireScreen } from '@/components/questionnaire/QuestionnaireScreen';
+import { QuestionnaireScreen } from '@/components/featureScreens';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { topicSchema } from '@/domain/rules/topics';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { CoupleGate } from '@/components/couple/CoupleGate';
-import { TopicListScreen } from '@/components/questionnaire/TopicListScreen';
+import { TopicListScreen } from '@/components/featureScreens';
 
 export default function QuestionnaireTopicsRoute(): ReactNode {
   return (

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { CoupleGate } from '@/components/couple/CoupleGate';
-import { VersionScreen } from '@/components/rules/history/VersionScreen';
+import { VersionScreen } from '@/components/featureScreens';
 
 export default function VersionRoute(): ReactNode {
   const { versionNo } = useLocalSearchParams<{ versionNo: string }>();

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { SuggestionScreen } from '@/components/featureScreens';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { SuggestionScreen } from '@/components/situations/SuggestionScreen';
 import { idSchema } from '@/domain/shared/primitives';
 
 export default function SuggestionRoute(): ReactNode {

@@ -17,12 +17,13 @@ import { AnswerEditorContext } from '../answers/AnswerEditorContext';
 import { HouseholdFields } from '../HouseholdFields';
 import { PendingProposalCard } from '../review/ProposalCards';
 import { useRuleLabels } from '../useRuleLabels';
+import { RuleDraftGate } from './RuleDraftGate';
 import { SubmitFooter } from './SubmitFooter';
 import { SkipTopicButton, TopicQuestions } from './TopicQuestions';
 import { TopicTabs } from './TopicTabs';
 import { useRuleDraftEditor } from './useRuleDraftEditor';
 
-export function DraftEditor({
+function DraftEditor({
   draft,
   initialTopic,
 }: {
@@ -102,5 +103,13 @@ export function DraftEditor({
         />
       </Screen>
     </AnswerEditorContext>
+  );
+}
+
+export function EditorScreen({ initialTopic }: { initialTopic: Topic }): ReactNode {
+  return (
+    <RuleDraftGate>
+      {(draft) => <DraftEditor draft={draft} initialTopic={initialTopic} />}
+    </RuleDraftGate>
   );
 }

@@ -1,0 +1,20 @@
+// What sign-in and Home do not need. On web this is one lazily loaded chunk.
+export { ExportScreen } from '../agreement/ExportScreen';
+export { PersonalityForm } from '../personality/PersonalityForm';
+export { PersonalityResults } from '../personality/PersonalityResults';
+export { QuestionnaireScreen } from '../questionnaire/QuestionnaireScreen';
+export { TopicListScreen } from '../questionnaire/TopicListScreen';
+export { GuessScreen } from '../quiz/GuessScreen';
+export { PastRoundsScreen } from '../quiz/PastRoundsScreen';
+export { QuizScreen } from '../quiz/QuizScreen';
+export { ResultsScreen } from '../quiz/ResultsScreen';
+export { WriterScreen } from '../quiz/WriterScreen';
+export { EditorScreen } from '../rules/editor/EditorScreen';
+export { CompareScreen } from '../rules/history/CompareScreen';
+export { HistoryScreen } from '../rules/history/HistoryScreen';
+export { VersionScreen } from '../rules/history/VersionScreen';
+export { ProposalScreen } from '../rules/review/ProposalScreen';
+export { RulesScreen } from '../rules/RulesScreen';
+export { SavedSuggestionsScreen } from '../situations/SavedSuggestionsScreen';
+export { SituationForm } from '../situations/SituationForm';
+export { SuggestionScreen } from '../situations/SuggestionScreen';

@@ -1,0 +1,57 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { DeviceEventEmitter, Platform } from 'react-native';
+
+import { PlaceholderAd } from '@/dev/client/PlaceholderAd';
+import { callFunction } from '@/lib/firestore/callFunction';
+import { provideServices } from '@/lib/services';
+
+import { act, launchApp, press, screen, typeText } from './support/app';
+
+function emitKeyboardEvent(name) {
+  const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
+  return act(async () => DeviceEventEmitter.emit(name, { endCoordinates }));
+}
+
+async function pickDay(date) {
+  if (Platform.OS === 'ios') {
+    await act(async () => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, date));
+  } else {
+    jest
+      .spyOn(DateTimePickerAndroid, 'open')
+      .mockImplementation(({ onValueChange }) => onValueChange({}, date));
+    await press(/\d, \d{4}/);
+  }
+}
+
+test('acceptance 12: the ad hides while the keyboard is open', async () => {
+  provideServices({ AdBanner: PlaceholderAd });
+  await launchApp('/situations/gift');
+  expect(screen.getByTestId('ad-banner')).toBeOnTheScreen();
+
+  await emitKeyboardEvent('keyboardDidShow');
+  expect(screen.queryByTestId('ad-banner')).toBeNull();
+
+  await emitKeyboardEvent('keyboardDidHide');
+  expect(screen.getByTestId('ad-banner')).toBeOnTheScreen();
+});
+
+test('a date plan is requested for the local day that was picked, and shown', async () => {
+  const suggestion = {
+    title: 'A day out',
+    summary: '',
+    entries: [{ label: 'Morning', heading: 'Pottery', body: 'Make a cup.' }],
+  };
+  callFunction.mockResolvedValue({ request: { kind: 'date', status: 'succeeded', suggestion } });
+  await launchApp('/situations/date');
+  await press('Male', 'radio');
+  await typeText("Partner's age", '３０歳');
+  await pickDay(new Date(2099, 3, 4, 23, 30));
+  await press('Get a suggestion');
+  await press('Agree and send');
+
+  expect(callFunction.mock.lastCall[1].inputs).toMatchObject({
+    partnerAge: '30',
+    day: '2099-04-04',
+  });
+  expect(await screen.findByText('Pottery')).toBeOnTheScreen();
+});
