@@ -22,11 +22,7 @@ export function RuleCard({ item }: { item: RuleItem }): ReactNode {
       <RuleBody item={item} />
       {sinceVersionNo === 1 && <Caption>{t('rules.sinceVersion', { number: 1 })}</Caption>}
       {sinceVersionNo > 1 && (
-        // The key closes the disclosure when the list recycles this card for another rule.
-        <Disclosure
-          key={item.key}
-          label={t('rules.sinceVersionWithHistory', { number: sinceVersionNo })}
-        >
+        <Disclosure label={t('rules.sinceVersionWithHistory', { number: sinceVersionNo })}>
           <EarlierWordings itemKey={item.key} versionNo={sinceVersionNo - 1} />
         </Disclosure>
       )}

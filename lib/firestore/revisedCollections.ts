@@ -1,6 +1,7 @@
 import { fetchQuery, type DocumentSource } from './documents';
 
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
+const EXPORT_PAGE_SIZE = 200;
 export const MAX_REVISION = Number.MAX_SAFE_INTEGER;
 
 /** A document whose `revision` is unique in its collection and grows with every write. */
@@ -50,7 +51,23 @@ export async function fetchByField<Document>(
   return document ?? null;
 }
 
-/** Unbounded; for the data export only. */
-export function fetchAll<Document>(collection: DocumentSource<Document>): Promise<Document[]> {
-  return fetchQuery({ ...collection, getConstraints: () => [] });
+/** For the data export. Paged, because the SDK slows down more than linearly on one huge result. */
+export async function fetchAll<Document extends RevisedDocument>(
+  collection: DocumentSource<Document>,
+): Promise<Document[]> {
+  const documents: Document[] = [];
+  let page: Document[];
+  do {
+    const lastId = documents.at(-1)?.id ?? '';
+    page = await fetchQuery({
+      ...collection,
+      getConstraints: ({ where, orderBy, limit }) => [
+        where('id', '>', lastId),
+        orderBy('id'),
+        limit(EXPORT_PAGE_SIZE),
+      ],
+    });
+    documents.push(...page);
+  } while (page.length === EXPORT_PAGE_SIZE);
+  return documents;
 }

@@ -6,6 +6,7 @@ import { deleteExportedFiles } from '../platform/fileExport';
 import { reminderScheduler } from '../platform/reminders';
 import { readEntry, removeEntries, writeEntry } from '../storage/entries';
 import { getAreaPrefix, IDENTITY_KEY, USER_DATA_PREFIX } from '../storage/keys';
+import { flushWrites } from '../storage/writeBuffer';
 import { closeSessionScope, getSessionScope, openSessionScope } from './core/sessionScope';
 import { couples } from './coupleStore';
 import { SIGNED_OUT_STATE, useSessionStore } from './sessionStore';
@@ -37,6 +38,8 @@ export async function endSession(reason: 'signedOut' | 'expired'): Promise<void>
   const { userId } = getSessionScope();
   const hasExpired = reason === 'expired';
   closeSessionScope();
+  // A write that ran after the wipe would bring data back.
+  flushWrites();
   useSessionStore.setState({ ...SIGNED_OUT_STATE, hasExpired });
   useConnectionStore.setState({ backend: 'online', hasSyncFailed: false });
   await writeEntry(IDENTITY_KEY, null);

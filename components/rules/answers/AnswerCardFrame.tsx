@@ -8,6 +8,10 @@ import { Icon } from '../../shared/Icon';
 import { useScrollControls } from '../../shared/screen/ScrollArea';
 import { Caption, Text } from '../../shared/Text';
 
+/** Lets a browser skip layout and paint of off-screen cards on every keystroke. */
+const OFFSCREEN_SKIP_CLASS =
+  'web:[contain-intrinsic-size:auto_137px] web:[content-visibility:auto]';
+
 interface AnswerCardFrameProps {
   title: string;
   /** Shown in place of `children` while collapsed. */
@@ -37,7 +41,7 @@ export function AnswerCardFrame({
   }, [problem, reveal]);
 
   return (
-    <View ref={containerRef} collapsable={false}>
+    <View ref={containerRef} collapsable={false} className={isOpen ? '' : OFFSCREEN_SKIP_CLASS}>
       <Card groupLabel={title}>
         <Pressable
           role="button"

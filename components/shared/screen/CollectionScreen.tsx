@@ -42,6 +42,7 @@ export function CollectionScreen<Document extends { id: string }>({
   return (
     <ListScreen
       {...listProps}
+      recyclesRows
       rows={rows}
       getKey={({ id }) => id}
       afterRows={loadOlder && <LoadOlderButton loadOlder={loadOlder} />}

@@ -42,7 +42,10 @@ export function PageHeading({ title, subtitle }: HeadingProps): ReactNode {
 /** A browser keeps inactive tabs in the page, where their controls could take keyboard focus. */
 function FocusVisibility({ children }: { children: ReactNode }): ReactNode {
   return (
-    <View role="main" className={useIsFocused() ? 'flex-1' : 'flex-1 web:invisible'}>
+    <View
+      role="main"
+      className={useIsFocused() ? 'flex-1' : 'flex-1 web:[content-visibility:hidden]'}
+    >
       {children}
     </View>
   );

@@ -10,6 +10,7 @@ import {
 } from '@/lib/firestore/revisedCollections';
 
 import {
+  applyKnownWrite,
   countBytes,
   createSnapshotSchema,
   EMPTY_SNAPSHOT,
@@ -108,10 +109,12 @@ export class CachedCollection<Parent extends CollectionParent, Document extends 
 
   /** Adds a document that arrived outside a sync, such as in a callable's reply. */
   insert(parentId: string, document: Document): void {
-    void this.update(parentId, (snapshot) => ({
-      ...snapshot,
-      documents: mergeDocuments(snapshot.documents, [document]),
-    }));
+    void this.update(parentId, (snapshot) => {
+      const documents = mergeDocuments(snapshot.documents, [document]);
+      return documents.includes(document)
+        ? applyKnownWrite(snapshot, documents, document.revision)
+        : snapshot;
+    });
   }
 
   /** Changes to one parent's snapshot run one at a time, in order. */

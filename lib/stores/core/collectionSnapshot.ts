@@ -43,6 +43,20 @@ export function mergeDocuments<Document extends RevisedDocument>(
   return [...documentsById.values()].sort((first, second) => second.revision - first.revision);
 }
 
+/** Takes `documents` after the write at `revision`. If no other write came before it, no sync is needed. */
+export function applyKnownWrite<Document>(
+  snapshot: CollectionSnapshot<Document>,
+  documents: Document[],
+  revision: number,
+): CollectionSnapshot<Document> {
+  const isNextWrite = revision === snapshot.syncedRevision + 1;
+  return {
+    ...snapshot,
+    documents,
+    syncedRevision: isNextWrite ? revision : snapshot.syncedRevision,
+  };
+}
+
 /** The newest documents, up to the first that may be missing. */
 export function getContiguousDocuments<Document extends RevisedDocument>({
   documents,

@@ -2,8 +2,9 @@ import { useEffect } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 
 import type { Schema } from '@/domain/shared/primitives';
-import { readEntry, writeEntry } from '@/lib/storage/entries';
+import { readEntry } from '@/lib/storage/entries';
 import { getAreaPrefix, type StorageArea } from '@/lib/storage/keys';
+import { scheduleWrite } from '@/lib/storage/writeBuffer';
 
 import { createSessionStore, getSessionScope } from './sessionScope';
 
@@ -52,9 +53,8 @@ export class DeviceStore<Value> {
   set(id: string, value: Value | null, storedValue: Value | null = value): void {
     if (!getSessionScope().isActive) return;
     this.entries.setState((entries) => ({ [id]: { value, fault: entries[id]?.fault ?? null } }));
-    writeEntry(this.getKey(id), storedValue).then(
-      () => this.setFault(id, null),
-      () => this.setFault(id, 'unsaved'),
+    scheduleWrite(this.getKey(id), storedValue, (isSaved) =>
+      this.setFault(id, isSaved ? null : 'unsaved'),
     );
   }
 
