@@ -5,6 +5,7 @@
 html {
   background-color: theme('colors.canvas');
   color-scheme: dark;
+  line-break: strict;
 }
 
 :focus-visible {

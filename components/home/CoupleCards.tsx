@@ -9,7 +9,7 @@ import { useCoupleContext } from '../couple/CoupleContext';
 import { LinkedCard } from '../couple/LinkStatusCard';
 import { QuestionnaireEntryCard } from '../questionnaire/QuestionnaireEntryCard';
 import { ReviewDueCard } from '../reviewDate/ReviewDueCard';
-import { PendingProposalCard } from '../rules/review/ProposalCards';
+import { PendingProposalCard, RejectedProposalCard } from '../rules/review/ProposalCards';
 import { NavigationCard } from '../shared/NavigationCard';
 
 /** The link status, and whatever waits for either partner. */
@@ -21,6 +21,7 @@ export function CoupleCards(): ReactNode {
     <>
       <LinkedCard />
       <PendingProposalCard />
+      <RejectedProposalCard />
       {isUsersQuestionnaireTurn(couple.questionnaires, userId) && <QuestionnaireEntryCard />}
       {(quizStage === 'writing' || quizStage === 'answering') && (
         <NavigationCard

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getQuizStage } from '@/domain/quiz/stage';
+import { useOpenTab } from '@/lib/navigation';
 import { useActiveCouple } from '@/lib/stores/coupleStore';
 import { useUser } from '@/lib/stores/userStore';
 
@@ -11,6 +12,7 @@ import { FeatureTile } from './FeatureTile';
 
 export function FeatureTiles(): ReactNode {
   const { t } = useTranslation();
+  const openTab = useOpenTab();
   const user = useUser();
   const couple = useActiveCouple();
   const fallbackStatus = user.coupleId ? t('common.loading') : t('home.locked');
@@ -24,21 +26,21 @@ export function FeatureTiles(): ReactNode {
         icon={user.coupleId ? 'document-text-outline' : 'lock-closed-outline'}
         title={t('rules.title')}
         status={couple ? rulesStatus : fallbackStatus}
-        onPress={() => router.navigate('/rules')}
+        onPress={() => openTab('rules')}
       />
       <FeatureTile
         tone="quiz"
         icon={user.coupleId ? 'chatbubbles-outline' : 'lock-closed-outline'}
         title={t('quiz.title')}
         status={couple ? t(`quiz.stages.${getQuizStage(couple, user.id)}`) : fallbackStatus}
-        onPress={() => router.navigate('/quiz')}
+        onPress={() => openTab('quiz')}
       />
       <FeatureTile
         tone="situations"
         icon="bulb-outline"
         title={t('situations.title')}
         status={t('home.situationsHint')}
-        onPress={() => router.navigate('/situations')}
+        onPress={() => openTab('situations')}
       />
       <FeatureTile
         tone="personality"

@@ -11,6 +11,7 @@ import { savePersonalityAnswers } from '@/lib/stores/personalityStore';
 import { ActionButton } from '../shared/action/ActionButton';
 import { Card } from '../shared/Card';
 import { FormControl } from '../shared/form/FormControl';
+import { UnsavedChangesGuard } from '../shared/form/UnsavedChangesGuard';
 import { useValidatedForm } from '../shared/form/useValidatedForm';
 import { Selectable } from '../shared/Selectable';
 import { Caption, Text } from '../shared/Text';
@@ -79,6 +80,7 @@ export function PersonalityForm(): ReactNode {
         </FormControl>
       ))}
       <ActionButton action={form} label={t('personality.submit')} />
+      <UnsavedChangesGuard form={form} />
     </>
   );
 }

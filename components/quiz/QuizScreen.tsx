@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getQuizStage, type QuizStage } from '@/domain/quiz/stage';
-import { cancelQuizRound, startQuizRound } from '@/lib/stores/quizStore';
+import { startQuizRound } from '@/lib/stores/quizStore';
+import { sendCommand } from '@/lib/stores/sendCommand';
 
 import { RoundSteps } from './RoundSteps';
 import { useCoupleContext } from '../couple/CoupleContext';
@@ -78,7 +79,9 @@ export function QuizScreen(): ReactNode {
             message={t('quiz.cancelHelp')}
             confirmLabel={t('quiz.confirmCancel')}
             isDestructive
-            onConfirm={() => cancelQuizRound({ coupleId, roundId: openQuizRound.id })}
+            onConfirm={() =>
+              sendCommand('cancelQuizRound', { coupleId, roundId: openQuizRound.id })
+            }
           />
         ) : (
           <StartRoundButton />

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getNextReviewAt } from '@/domain/reviewDate/reviewDate';
+import { useOpenTab } from '@/lib/navigation';
 import { sendCommand } from '@/lib/stores/sendCommand';
 
 import { useCoupleContext } from '../couple/CoupleContext';
@@ -16,6 +16,7 @@ import { useNow } from '../shared/useNow';
 /** Renders nothing before the review date. */
 export function ReviewDueCard(): ReactNode {
   const { t } = useTranslation();
+  const openTab = useOpenTab();
   const { couple } = useCoupleContext();
   const now = useNow();
   const nextReviewAt = getNextReviewAt(couple);
@@ -34,7 +35,7 @@ export function ReviewDueCard(): ReactNode {
       title={t('reviewDate.due')}
       description={t('reviewDate.dueHelp')}
     >
-      <Button label={t('reviewDate.readRules')} onPress={() => router.navigate('/rules')} />
+      <Button label={t('reviewDate.readRules')} onPress={() => openTab('rules')} />
       <ActionButton action={markReviewed} variant="secondary" label={t('reviewDate.stillRight')} />
     </StatusCard>
   );

@@ -20,6 +20,7 @@ export interface ButtonProps {
   icon?: IconName;
   isDisabled?: boolean;
   isBusy?: boolean;
+  accessibilityHint?: string;
   className?: string;
 }
 
@@ -30,6 +31,7 @@ export function Button({
   icon,
   isDisabled = false,
   isBusy = false,
+  accessibilityHint,
   className = '',
 }: ButtonProps): ReactNode {
   const { className: variantClass, color } = VARIANTS[variant];
@@ -37,6 +39,7 @@ export function Button({
     <Pressable
       role="button"
       aria-busy={isBusy}
+      accessibilityHint={accessibilityHint}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
       className={`max-w-full flex-row items-center justify-center gap-2 rounded-full py-2 active:opacity-70 ${variantClass} ${isDisabled ? 'opacity-40' : ''} ${className}`}

@@ -12,6 +12,7 @@ const VARIANT_CLASSES = {
   heading: { en: 'text-heading font-inter', ja: 'text-heading' },
   strong: { en: 'text-body font-inter-semibold', ja: 'text-body font-semibold' },
   body: { en: 'text-body font-inter', ja: 'text-body' },
+  input: { en: 'text-input font-inter', ja: 'text-input' },
   caption: { en: 'text-caption font-inter', ja: 'text-caption' },
   label: {
     en: 'text-label font-inter-semibold uppercase tracking-widest',
@@ -40,12 +41,14 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const variantClass = useTextClass(variant);
+  const language = useLanguage();
   return (
     <NativeText
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
-      className={`${variantClass} ${className}`}
+      accessibilityLanguage={language}
+      lineBreakStrategyIOS="standard"
+      className={`${VARIANT_CLASSES[variant][language]} ${className}`}
       style={[{ color: colors[color] }, style]}
       {...props}
     />

@@ -1,8 +1,9 @@
 import { useEffect, useId, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Keyboard, TextInput, View, type TextInputProps } from 'react-native';
+import { Keyboard, Platform, TextInput, View, type TextInputProps } from 'react-native';
 
-import { colors } from '@/constants/colors';
+import { colors, getTint } from '@/constants/colors';
 import { countCharacters } from '@/domain/shared/text';
+import { runAfterPress } from '@/lib/platform/runAfterPress';
 
 import { FieldError } from './FieldError';
 import { useScrollControls } from './screen/ScrollArea';
@@ -10,6 +11,9 @@ import { Caption, Text, useTextClass } from './Text';
 
 /** The counter appears once this share of the limit is used. */
 const COUNTER_THRESHOLD = 0.8;
+
+/** iOS makes the highlight translucent by itself; Android does not. */
+const SELECTION_COLOR = Platform.OS === 'android' ? getTint('thread', 0.35) : colors.thread;
 
 export interface TextFieldProps extends Omit<
   TextInputProps,
@@ -49,8 +53,8 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const errorId = useId();
   const containerRef = useRef<View>(null);
-  const textClass = useTextClass('body');
-  const { reveal } = useScrollControls();
+  const textClass = useTextClass(inputProps.multiline ? 'body' : 'input');
+  const { reveal, keepVisible } = useScrollControls();
   const [isFocused, setIsFocused] = useState(false);
   const [initialText] = useState(inputProps.defaultValue ?? '');
   const [characterCount, setCharacterCount] = useState(() => countCharacters(initialText.trim()));
@@ -58,11 +62,8 @@ export function TextField({
   useEffect(() => {
     if (!isFocused) return undefined;
     if (Keyboard.isVisible()) reveal(containerRef.current);
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      reveal(containerRef.current),
-    );
-    return () => subscription.remove();
-  }, [isFocused, reveal]);
+    return keepVisible(containerRef.current);
+  }, [isFocused, reveal, keepVisible]);
 
   return (
     <View ref={containerRef} collapsable={false} className="gap-2">
@@ -75,7 +76,9 @@ export function TextField({
           aria-invalid={Boolean(error)}
           aria-describedby={error ? errorId : undefined}
           placeholderTextColor={colors.muted}
-          selectionColor={colors.thread}
+          selectionColor={SELECTION_COLOR}
+          selectionHandleColor={colors.thread}
+          cursorColor={colors.thread}
           keyboardAppearance="dark"
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={`min-w-0 flex-1 rounded-field border bg-surface px-4 py-3 text-text ${textClass} ${getBorderClass(Boolean(error), isFocused)} ${inputProps.multiline ? 'max-h-textarea-max min-h-textarea' : 'min-h-control'}`}
@@ -91,7 +94,8 @@ export function TextField({
           }}
           onBlur={() => {
             setIsFocused(false);
-            onBlur?.();
+            // Leaving a field can show its error, which moves what is below it.
+            if (onBlur) runAfterPress(onBlur);
           }}
         />
         {trailing}

@@ -11,6 +11,7 @@ import { quizRounds } from '@/lib/stores/quizStore';
 import { useReminderSync } from '@/lib/stores/reviewDateStore';
 import { ruleProposals, useVersion } from '@/lib/stores/rulesStore';
 import { savedSuggestions } from '@/lib/stores/savedSuggestionsStore';
+import { useObsoleteDraftCleanup } from '@/lib/stores/useObsoleteDraftCleanup';
 import { useUser } from '@/lib/stores/userStore';
 import { useVerificationPolling } from '@/lib/stores/useVerificationPolling';
 
@@ -24,6 +25,7 @@ function HistorySync({ couple }: { couple: Couple }): ReactNode {
   const areProposalsCurrent = useCollectionSync(ruleProposals, couple);
   useCollectionSync(quizRounds, couple);
   useCollectionSync(questionnaires, couple);
+  useObsoleteDraftCleanup(couple);
   return areProposalsCurrent && <ActiveVersionSync couple={couple} />;
 }
 

@@ -30,6 +30,7 @@ export function DayPicker({ label, day, minDay, onChange }: DayPickerProps): Rea
       <Button
         variant="secondary"
         icon="calendar-outline"
+        accessibilityHint={label}
         label={formatDate(day, language)}
         onPress={() => DateTimePickerAndroid.open(pickerProps)}
       />
@@ -39,7 +40,7 @@ export function DayPicker({ label, day, minDay, onChange }: DayPickerProps): Rea
     <View className="min-h-touch flex-row items-center">
       <DateTimePicker
         {...pickerProps}
-        aria-label={label}
+        accessibilityLabel={label}
         display="compact"
         locale={language}
         themeVariant="dark"

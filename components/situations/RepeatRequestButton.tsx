@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { getLocalDay } from '@/domain/situations/calendarDay';
@@ -15,12 +14,14 @@ interface RepeatRequestButtonProps extends Pick<ButtonProps, 'label' | 'variant'
   query?: SuggestionQuery;
   /** For a call that may have reached the server, so that it is not counted twice. */
   keepsRequestId?: boolean;
+  onRequested: (requestId: string) => void;
 }
 
 /** Renders nothing if the inputs were not stored or are no longer valid, as for a past day. */
 export function RepeatRequestButton({
   query,
   keepsRequestId,
+  onRequested,
   ...buttonProps
 }: RepeatRequestButtonProps): ReactNode {
   const today = getLocalDay(useNow());
@@ -28,7 +29,7 @@ export function RepeatRequestButton({
     if (!query) return;
     const requestId = keepsRequestId ? query.requestId : randomUUID();
     await requestSuggestion({ ...query, requestId });
-    router.setParams({ requestId });
+    onRequested(requestId);
   });
   if (!query || !createInputsSchema(query.kind, today).safeParse(query.inputs).success) return null;
   return <ActionButton action={repeat} icon="refresh" {...buttonProps} />;

@@ -11,6 +11,7 @@ import { requestSuggestion } from '@/lib/stores/situationsStore';
 
 import { SituationField } from './SituationField';
 import { ActionButton } from '../shared/action/ActionButton';
+import { UnsavedChangesGuard } from '../shared/form/UnsavedChangesGuard';
 import { useValidatedForm } from '../shared/form/useValidatedForm';
 import { useNow } from '../shared/useNow';
 
@@ -42,6 +43,7 @@ export function SituationForm({ kind }: { kind: SituationKind }): ReactNode {
         <SituationField key={field.name} form={form} field={field} today={today} />
       ))}
       <ActionButton action={form} label={t('situations.submit')} />
+      <UnsavedChangesGuard form={form} />
     </>
   );
 }

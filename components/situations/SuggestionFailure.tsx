@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -33,6 +34,7 @@ export function SuggestionFailure({ kind, failure, query }: SuggestionFailurePro
           query={query}
           keepsRequestId={failure === 'unreachable'}
           label={t('common.retry')}
+          onRequested={(requestId) => router.setParams({ requestId })}
         />
       )}
       {plainSteps.length > 0 && <Text color="muted">{t('situations.plainSteps')}</Text>}

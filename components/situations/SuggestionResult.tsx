@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -45,7 +46,13 @@ export function SuggestionResult({ request, suggestion, query }: SuggestionResul
         ) : (
           <ActionButton action={save} icon="bookmark-outline" label={t('situations.save')} />
         )}
-        <RepeatRequestButton query={query} variant="secondary" label={t('situations.regenerate')} />
+        <RepeatRequestButton
+          query={query}
+          variant="secondary"
+          label={t('situations.regenerate')}
+          // A new screen, so that Back returns to this suggestion.
+          onRequested={(requestId) => router.push(`/situations/suggestions/${requestId}`)}
+        />
         <ShareButton
           label={t('situations.share')}
           message={[suggestion.title, ...paragraphs, t('situations.writtenByAi')].join('\n\n')}

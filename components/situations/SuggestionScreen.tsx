@@ -1,6 +1,9 @@
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { goBack } from '@/lib/navigation';
 import { forgetRequest, requestSuggestion } from '@/lib/stores/situationsStore';
 
 import { ConsentCard } from './ConsentCard';
@@ -23,15 +26,16 @@ export function SuggestionScreen({ requestId }: { requestId: string }): ReactNod
   });
   useEffect(() => () => forgetFlaggedText(), []);
 
+  async function dismissConcern(): Promise<void> {
+    if (!query) return goBack();
+    const newQuery = { ...query, requestId: randomUUID(), isSafetyConcernDismissed: true };
+    await requestSuggestion(newQuery);
+    router.setParams({ requestId: newQuery.requestId });
+  }
+
   const title = t('situations.suggestion');
   if (state.status === 'unknown') return <FallbackScreen title={title} state={state.lookup} />;
-  if (isFlagged && query) {
-    return (
-      <SafetyConcernScreen
-        onDismiss={() => requestSuggestion({ ...query, isSafetyConcernDismissed: true })}
-      />
-    );
-  }
+  if (isFlagged) return <SafetyConcernScreen onDismiss={dismissConcern} />;
   return (
     <Screen title={title} contentKey={state.status} showsAd={state.status !== 'needsConsent'}>
       {state.status === 'needsConsent' && query && <ConsentCard query={query} />}

@@ -37,8 +37,8 @@ function getState(
   now: number,
 ): SuggestionState {
   const request = lookup.status === 'ready' ? lookup.value : null;
-  if (outcome?.status === 'failed' && (outcome.failure === 'safetyConcern' || !request))
-    return outcome;
+  if (outcome?.status === 'failed' && !request) return outcome;
+  if (request?.hasSafetyConcern) return { status: 'failed', failure: 'safetyConcern' };
   if (outcome?.status === 'needsConsent') return { status: 'needsConsent' };
   if (request?.suggestion) return { status: 'succeeded', request, suggestion: request.suggestion };
   if (request?.status === 'failed') return { status: 'failed', failure: null };

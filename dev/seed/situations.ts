@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { getCurrentUsage } from '@/domain/account/usage';
 import { userSchema } from '@/domain/account/user';
 import type { CallableRequest } from '@/domain/callables';
 import { paths } from '@/domain/paths';
@@ -27,6 +28,12 @@ export function createGiftRequest(
     },
     isSafetyConcernDismissed: false,
   };
+}
+
+export async function setSuggestionCount({ id }: Account, suggestionCount: number): Promise<void> {
+  await adminDatabase
+    .doc(paths.usage(id))
+    .set({ ...getCurrentUsage(null, Date.now()), suggestionCount });
 }
 
 /** Generates a gift suggestion and saves it, as the app does. Resolves to the request's id. */

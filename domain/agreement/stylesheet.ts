@@ -55,7 +55,7 @@ export const STYLESHEET = html`<style>
     break-inside: avoid;
   }
   table {
-    width: 100%;
+    width: calc(100% - 1pt);
     margin-top: 4mm;
     border-collapse: collapse;
     table-layout: fixed;

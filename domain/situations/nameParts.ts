@@ -8,16 +8,16 @@ export function isKanji(text: string): boolean {
   return /^[\p{sc=Han}々]+$/u.test(text);
 }
 
-/** A kanji name without a space may divide anywhere: 山田花子, 林花子 or 田中愛. */
-function splitKanjiName(name: string): string[] {
+/** A Japanese full name without a space may divide anywhere: 林花子, 長谷川愛 or やまだはなこ. */
+function splitJapaneseName(name: string): string[] {
   const characters = Array.from(name);
-  if (!isKanji(name) || characters.length < 3) return [];
-  const minPartLength = characters.length === 3 ? 1 : 2;
-  const parts = characters.flatMap((_, index) => [
-    characters.slice(0, index),
-    characters.slice(index),
+  const isKana = /^[ぁ-ヿ]+$/.test(name);
+  const isFullName = isKanji(name) ? characters.length >= 3 : isKana && characters.length >= 5;
+  if (!isFullName) return [];
+  return characters.flatMap((_, index) => [
+    characters.slice(0, index).join(''),
+    characters.slice(index).join(''),
   ]);
-  return parts.filter((part) => part.length >= minPartLength).map((part) => part.join(''));
 }
 
 /** The forms by which a text may refer to the person with `displayName`. */
@@ -27,6 +27,8 @@ export function getNameParts(displayName: string): string[] {
   const words = bareName.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2').split(/[\s・]+/);
   const scriptRuns = words.flatMap((word) => word.match(SCRIPT_RUN) ?? []);
   // A single letter or kana, such as an initial, would match ordinary words and particles.
-  const parts = [...words, ...scriptRuns].filter((part) => part.length > 1 || isKanji(part));
-  return [fullName, bareName, words.join(''), ...parts, ...scriptRuns.flatMap(splitKanjiName)];
+  const parts = [...words, ...scriptRuns, ...scriptRuns.flatMap(splitJapaneseName)].filter(
+    (part) => part.length > 1 || isKanji(part),
+  );
+  return [fullName, bareName, words.join(''), ...parts];
 }

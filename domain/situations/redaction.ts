@@ -29,13 +29,13 @@ function createNamePattern(foldedName: string): string {
 /** Whether the Japanese name at `start` is part of another word, as 愛 is of 愛知. */
 function isInsideWord(text: string, start: number, end: number): boolean {
   const name = text.slice(start, end);
-  if (!JAPANESE_CHARACTER.test(name)) return false;
+  if (!JAPANESE_CHARACTER.test(name) || (isKanji(name) && name.length > 1)) return false;
   const word = new Intl.Segmenter('ja', { granularity: 'word' }).segment(text).containing(start);
   if (!word || word.index + word.segment.length < end) return false;
 
   const prefix = text.slice(word.index, start).replace(PARTICLE, '');
   const suffix = NAME_SUFFIX.test(text.slice(end)) ? '' : word.segment.slice(end - word.index);
-  if (isKanji(name)) return name.length === 1 && /\p{sc=Han}/u.test(prefix + suffix);
+
   return prefix + suffix !== '';
 }
 

@@ -33,6 +33,8 @@ export const situationRequestSchema = z.object({
   inputs: z.record(z.string()).nullable(),
   status: z.enum(['pending', 'succeeded', 'failed']),
   suggestion: suggestionSchema.nullable(),
+  /** The model flagged the text. Stored, so that a lost reply still leads to help. */
+  hasSafetyConcern: z.boolean(),
   saved: z.boolean(),
   createdAt: timestampSchema,
   /** 0 until saved, which keeps unsaved requests out of the synced collection. */

@@ -1,29 +1,21 @@
+import { runAfterPress } from './runAfterPress';
+
 // Browsers fire no keyboard events, so a focused text field counts as an open keyboard.
 const listeners = new Set<() => void>();
 let isTextFieldFocused = false;
-let isMouseDown = false;
 
 function updateFocus(): void {
-  // A layout change between mousedown and mouseup would move the target of the click.
-  if (isMouseDown) return;
   isTextFieldFocused = document.activeElement?.matches('input, textarea') ?? false;
   listeners.forEach((listener) => listener());
 }
 
-for (const type of ['focusin', 'focusout', 'mousedown', 'mouseup', 'keyup']) {
-  document.addEventListener(
-    type,
-    () => {
-      if (type === 'mousedown') isMouseDown = true;
-      if (type === 'mouseup') isMouseDown = false;
-      setTimeout(updateFocus);
-    },
-    { capture: true },
-  );
+for (const type of ['focusin', 'focusout']) {
+  document.addEventListener(type, () => runAfterPress(updateFocus), { capture: true });
 }
 
 export function isKeyboardVisible(): boolean {
-  return isTextFieldFocused;
+  // A field that is removed while focused fires no focusout.
+  return isTextFieldFocused && document.activeElement !== document.body;
 }
 
 export function subscribeToKeyboard(onChange: () => void): () => void {

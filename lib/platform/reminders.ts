@@ -3,6 +3,13 @@ import { Platform } from 'react-native';
 
 const REMINDER_ID = 'review-date';
 
+const FOREGROUND_BEHAVIOR = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: false,
+  shouldSetBadge: false,
+};
+
 export interface Reminder {
   title: string;
   body: string;
@@ -22,6 +29,8 @@ export const reminderScheduler: ReminderScheduler | null = {
   },
 
   async schedule({ title, body, date }) {
+    // Without a handler, a notification that is due while the app is open is dropped.
+    Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
     if (Platform.OS === 'android') {
       const importance = Notifications.AndroidImportance.DEFAULT;
       await Notifications.setNotificationChannelAsync(REMINDER_ID, { name: title, importance });

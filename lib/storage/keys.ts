@@ -1,5 +1,6 @@
 export const LANGUAGE_KEY = 'koyubi/language';
 export const IDENTITY_KEY = 'koyubi/identity';
+export const PENDING_SIGN_OUT_KEY = 'koyubi/pendingSignOut';
 export const USER_DATA_PREFIX = 'koyubi/users/';
 
 /** A forced sign-out wipes `cache` and keeps `drafts`. */

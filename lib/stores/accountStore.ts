@@ -7,8 +7,14 @@ import { loadFirebase } from '../firebase/client';
 import { callFunction } from '../firestore/callFunction';
 import { listKeys, writeEntry } from '../storage/entries';
 import { getAreaPrefix, IDENTITY_KEY } from '../storage/keys';
+import { hasDraftInMemory } from './core/deviceStore';
 import { getSessionScope } from './core/sessionScope';
-import { endSession, startSession } from './sessionLifecycle';
+import {
+  endSession,
+  markProfileDeleted,
+  signOutOfFirebase,
+  startSession,
+} from './sessionLifecycle';
 import { useSessionStore } from './sessionStore';
 
 export { sendVerificationMail } from '../firebase/auth';
@@ -30,8 +36,8 @@ export async function signUp(credentials: Credentials): Promise<void> {
 }
 
 export async function signOut(): Promise<void> {
-  // The device is wiped without waiting for the SDK, which can block on the network at start-up.
-  await Promise.all([endSession('signedOut'), auth.signOut()]);
+  await endSession('signedOut');
+  await signOutOfFirebase();
 }
 
 /** Succeeds for an unknown address too, so that the form reveals no account. */
@@ -63,6 +69,8 @@ export async function deleteAccount(password: string): Promise<void> {
   useSessionStore.setState({ isDeletingAccount: true });
   try {
     await callFunction('deleteAccount', {});
+    // The listener may report this only after the next step has failed.
+    await markProfileDeleted();
     await auth.deleteCurrentUser();
     await endSession('signedOut');
   } finally {
@@ -71,5 +79,6 @@ export async function deleteAccount(password: string): Promise<void> {
 }
 
 export async function hasDrafts(): Promise<boolean> {
+  if (hasDraftInMemory()) return true;
   return (await listKeys(getAreaPrefix(getSessionScope().userId, 'drafts'))).length > 0;
 }

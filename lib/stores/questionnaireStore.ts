@@ -30,7 +30,10 @@ export const questionnaireDrafts = new DeviceStore<AnswerSet>({
 });
 
 /** By topic, so that unsent answers carry over when a cancelled questionnaire is run again. */
-export function getQuestionnaireDraftId({ coupleId, topic }: Questionnaire): string {
+export function getQuestionnaireDraftId({
+  coupleId,
+  topic,
+}: Pick<Questionnaire, 'coupleId' | 'topic'>): string {
   return `${coupleId}/${topic}`;
 }
 

@@ -62,8 +62,3 @@ export async function submitQuizQuestions(
   await sendCommand('submitQuizQuestions', { ...request, questions });
   quizDrafts.set(request.coupleId, null);
 }
-
-export async function cancelQuizRound(request: RoundRequest): Promise<void> {
-  await sendCommand('cancelQuizRound', request);
-  quizDrafts.set(request.coupleId, null);
-}

@@ -43,6 +43,10 @@ export const latestRequestIds = new DeviceStore({
 const aiConsents = new DeviceStore({ area: 'cache', name: 'aiConsents', schema: z.literal(true) });
 
 async function sendCall(call: SuggestionCall): Promise<void> {
+  const { userId } = getSessionScope();
+  const previousRequestId = await latestRequestIds.load(userId);
+  latestRequestIds.set(userId, call.query.requestId);
+
   let outcome: SuggestionCall['outcome'];
   try {
     const { request } = await callFunction('generateSuggestion', call.query);
@@ -51,7 +55,12 @@ async function sendCall(call: SuggestionCall): Promise<void> {
     reportUnexpectedError(error);
     outcome = { status: 'failed', failure: getFailureCode(error) };
   }
-  if (callStore.getState().call === call) callStore.setState({ call: { ...call, outcome } });
+  if (callStore.getState().call !== call) return;
+  callStore.setState({ call: { ...call, outcome } });
+  // A refused call stored no request, so the previous one is still the latest.
+  if (outcome.status === 'failed' && outcome.failure !== 'unreachable') {
+    latestRequestIds.set(userId, previousRequestId);
+  }
 }
 
 /**
@@ -67,7 +76,6 @@ export async function requestSuggestion(query: SuggestionQuery): Promise<void> {
   } else if (await aiConsents.load(userId)) {
     const call: SuggestionCall = { query, outcome: { status: 'sending' } };
     callStore.setState({ call });
-    latestRequestIds.set(userId, query.requestId);
     void sendCall(call);
   } else {
     callStore.setState({ call: { query, outcome: { status: 'needsConsent' } } });
@@ -90,6 +98,13 @@ export async function deleteAllRequests(): Promise<void> {
   const { user } = await sendCommand('deleteSituationRequests', {});
   callStore.setState({ call: null });
   latestRequestIds.set(user.id, null);
+}
+
+export function useIsLatestCallFlagged(): boolean {
+  return useStore(callStore, ({ call }) => {
+    if (call?.outcome.status === 'replied') return call.outcome.request.hasSafetyConcern;
+    return call?.outcome.status === 'failed' && call.outcome.failure === 'safetyConcern';
+  });
 }
 
 export function useSuggestionCall(requestId: string): SuggestionCall | null {

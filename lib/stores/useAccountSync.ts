@@ -13,10 +13,8 @@ import {
 } from './connectionStore';
 import { watchIdentity } from '../firebase/auth';
 import { hasDeletionMarker, updateUser, watchUser } from '../firestore/users';
-import { removeEntries } from '../storage/entries';
-import { USER_DATA_PREFIX } from '../storage/keys';
 import { getSessionScope } from './core/sessionScope';
-import { endSession } from './sessionLifecycle';
+import { endSession, markProfileDeleted } from './sessionLifecycle';
 import { useIdentity, useSessionStore } from './sessionStore';
 import { applyUser, useOptionalUser, users } from './userStore';
 
@@ -29,14 +27,15 @@ function handleAuthState(authIdentity: Identity | null): void {
 
 async function handleMissingProfile(userId: string): Promise<void> {
   const scope = getSessionScope();
+  if (!scope.isActive) return;
   // Only account deletion removes a profile.
   const hadProfile = users.get(userId) !== null;
   if (hadProfile && !useSessionStore.getState().isDeletingAccount) return signOut();
 
   const isDeleted = hadProfile || (await hasDeletionMarker(userId));
   if (!scope.isActive) return;
-  useSessionStore.setState({ profileAbsence: isDeleted ? 'deleted' : 'notCreated' });
-  if (isDeleted) await removeEntries(USER_DATA_PREFIX);
+  if (isDeleted) await markProfileDeleted();
+  else useSessionStore.setState({ profileAbsence: 'notCreated' });
 }
 
 function handleProfile(userId: string, user: User | null): void {

@@ -38,7 +38,7 @@ export const account = {
   resend: 'Resend',
   mailSent: 'Mail sent',
   correctEmail: 'Correct my address',
-  correctedEmail: 'Correct e-mail address',
+  correctedEmail: 'New e-mail address',
   sendConfirmation: 'Send confirmation link',
   confirmationSent:
     'Open the link that we sent to {{email}}. From then on, sign in with that address.',

@@ -7,7 +7,7 @@ export const home: Messages['home'] = {
     afternoon: 'こんにちは、\n{{name}}さん',
     evening: 'こんばんは、\n{{name}}さん',
   },
-  locked: '連携すると使えます',
+  locked: '連携後に使えます',
   situationsHint: 'デート、贈り物、仲直り',
-  personalityHint: '5つの特性を見比べる',
+  personalityHint: '5つの特性を比較',
 };

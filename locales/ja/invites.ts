@@ -3,7 +3,7 @@ import type { Messages } from '../en';
 export const invites: Messages['invites'] = {
   title: 'パートナー連携',
   linkWithPartner: 'パートナーと連携する',
-  linkBenefit: '連携すると、ふたりのルールとクイズが使えます。',
+  linkBenefit: '連携すると、ルールとクイズが使えます。',
   partnerEmail: 'パートナーのメールアドレス',
   partnerEmailHint: '相手がまだ登録していなくても大丈夫です。招待は7日間有効です。',
   send: '招待を送る',
@@ -14,7 +14,7 @@ export const invites: Messages['invites'] = {
     'ふたりの約束を決めるアプリ「こゆび」で招待を送りました。{{email}} でログインすると受け取れます。',
   cancel: '招待を取り消す',
   expired: '前回の招待は期限が切れました。もう一度送れます。',
-  invitedBy: '{{name}}さんから招待が届いています',
+  invitedBy: '{{name}}さんからの招待',
   invitedByHelp:
     '確認済みのアドレス {{email}} からの招待です。パートナーのものか確かめてから承諾してください。',
   accept: '承諾する',

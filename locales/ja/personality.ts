@@ -5,7 +5,7 @@ export const personality: Messages['personality'] = {
   intro: '10問、約2分',
   introHelp: '5つの特性をチャートにして、パートナーの結果と重ねて見られます。',
   start: '診断を始める',
-  question: 'どのくらい当てはまりますか？',
+  question: 'どのくらい\n当てはまりますか？',
   privacy:
     '連携したパートナーには5つの特性だけが表示され、個々の回答は見えません。結果はいつでも削除できます。',
   ratings: {
@@ -24,7 +24,7 @@ export const personality: Messages['personality'] = {
   bands: {
     high: '高い',
     balanced: 'バランス型',
-    different: '個性派',
+    different: '違いが多め',
   },
   bandHelp: {
     high: 'ふたりの回答は、よく似ています。',

@@ -10,7 +10,7 @@ export const quiz: Messages['quiz'] = {
     done: '話す',
   },
   stages: {
-    notStarted: 'さっそく遊んでみる',
+    notStarted: '遊んでみましょう',
     writing: '問題を作りましょう',
     waiting: 'パートナーを待っています',
     answering: 'パートナーのクイズに答える',
@@ -51,7 +51,7 @@ export const quiz: Messages['quiz'] = {
   guessedRight: '{{name}}が正解',
   correctAnswer: '正解',
   score: '{{name}}：5問中{{score}}問正解',
-  outOfFive: '5問中',
+  outOfFive: '/ 5問',
   conversationStarter: '会話のきっかけに',
   pastRounds: 'これまでのクイズ',
   noRounds: '終了したクイズはまだありません',

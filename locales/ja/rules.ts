@@ -139,7 +139,7 @@ export const rules: Messages['rules'] = {
     approve: '承認する',
     approveTitle: 'この提案を承認しますか？',
     approveHelp:
-      '第{{number}}版として有効になり、履歴に残ります。あとから、どちらでも変更を提案できます。',
+      '第{{number}}版として有効になり、履歴に残ります。あとから、どちらからでも変更を提案できます。',
     confirmApprove: 'このルールを承認する',
     agreed: '第{{number}}版に合意しました',
     seeRules: 'ルールを見る',
@@ -148,7 +148,7 @@ export const rules: Messages['rules'] = {
     rejectHelp: 'ルールは今のまま変わりません。{{name}}さんは理由を読んで、提案を作り直せます。',
     reason: '理由',
     optionalReason: '理由（任意）',
-    confirmReject: '提案を見送る',
+    confirmReject: '今回は見送る',
     withdraw: '取り下げる',
     withdrawTitle: '提案を取り下げますか？',
     withdrawHelp: '履歴には残り、下書きとして開き直せます。',

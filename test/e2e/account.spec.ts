@@ -94,7 +94,7 @@ test('a corrected address receives the invite that was waiting for it', async ({
   await signUpUnverified(page, createUniqueEmail(), 'Ken');
 
   await pressButtons(page, 'Correct my address');
-  await getField(page, 'Correct e-mail address').fill(correctEmail);
+  await getField(page, 'New e-mail address').fill(correctEmail);
   await getField(page, 'Password').fill(TEST_PASSWORD);
   await pressButtons(page, 'Send confirmation link');
   await page.getByRole('alert').waitFor();

@@ -105,7 +105,7 @@ test.describe('a draft', { tag: '@faults' }, () => {
     isDropping = false;
     await pressButtons(page, 'Send proposal');
     await expect(getHeading(page, 'Rules')).toBeVisible();
-    expect(await readDeviceStorage(page)).not.toContain('/drafts/');
+    await expect.poll(() => readDeviceStorage(page)).not.toContain('/drafts/');
     expect(await fetchCollection(`couples/${couple.coupleId}/ruleProposals`)).toHaveLength(2);
   });
 });

@@ -21,7 +21,8 @@ import {
   submitCredentials,
   test,
 } from './support/fixtures';
-import { addCustomRule, pressButtons, readDeviceStorage } from './support/steps';
+import { breakBackend } from './support/network';
+import { addCustomRule, confirmDeletion, pressButtons, readDeviceStorage } from './support/steps';
 
 test.describe('leaving', { tag: '@faults' }, () => {
   test("unlink reaches the partner's open editor, which keeps its text", async ({ openApp }) => {
@@ -97,8 +98,7 @@ test.describe('leaving', { tag: '@faults' }, () => {
     ]);
     await expect.poll(() => readDeviceStorage(partner)).toContain(`Ask ${user.displayName}`);
 
-    await getField(phone, 'Password').fill(TEST_PASSWORD);
-    await pressButtons(phone, 'Delete my account');
+    await confirmDeletion(phone);
 
     for (const device of [phone, tablet]) {
       await expect(getButton(device, 'Sign in')).toBeVisible();
@@ -118,8 +118,7 @@ test.describe('leaving', { tag: '@faults' }, () => {
     const page = await openApp();
     await submitCredentials(page, account.email, TEST_PASSWORD);
     await getHeading(page, 'Finish deleting your account').waitFor();
-    await getField(page, 'Password').fill(TEST_PASSWORD);
-    await pressButtons(page, 'Delete my account');
+    await confirmDeletion(page);
 
     await expect(getText(page, 'Your account has been deleted')).toBeVisible();
     const reply = await callAuthApi('signInWithPassword', {
@@ -127,6 +126,33 @@ test.describe('leaving', { tag: '@faults' }, () => {
       password: TEST_PASSWORD,
     });
     expect(reply.error.message).toBe('EMAIL_NOT_FOUND');
+  });
+
+  test.describe('on a failing connection', () => {
+    test.use({ expectsNetworkErrors: true });
+
+    test('a delete account whose last step fails can be finished at once', async ({ openApp }) => {
+      const page = await openApp(await createAccount(), { path: '/settings/delete-account' });
+      await page.route(/accounts:delete/, (route) => route.abort(), { times: 1 });
+      await confirmDeletion(page);
+      await getHeading(page, 'Finish deleting your account').waitFor();
+      await confirmDeletion(page);
+      await expect(getText(page, 'Your account has been deleted')).toBeVisible();
+    });
+
+    test('a sign out with a hanging backend is finished at the next launch', async ({
+      openApp,
+    }) => {
+      const page = await openApp(await createAccount());
+      await breakBackend(page, 'hanging');
+      await Promise.all([page.waitForRequest(/accounts:lookup/), page.goto('/settings')]);
+      await pressButtons(page, 'Sign out');
+      await expect.poll(() => readDeviceStorage(page)).toContain('pendingSignOut');
+
+      await breakBackend(page, 'refusing');
+      await page.reload();
+      await expect.poll(() => readDeviceStorage(page)).toBe('{}');
+    });
   });
 
   test("the data export has the user's records and none of the partner's secrets", async ({

@@ -1,4 +1,3 @@
-import { TEST_PASSWORD } from '@/dev/logins';
 import { createAccount, createUniqueEmail } from '@/dev/seed/accounts';
 import { adminDatabase } from '@/dev/seed/adminDatabase';
 import { createCouple, fetchCouple, sendInvite } from '@/dev/seed/couples';
@@ -7,19 +6,12 @@ import { submitProposal } from '@/dev/seed/rules';
 import { callables } from '@/domain/callables';
 
 import { fetchUserDocuments } from '../emulator/inspection';
-import {
-  expect,
-  getButton,
-  getField,
-  getHeading,
-  getRadio,
-  openTab,
-  test,
-} from './support/fixtures';
+import { expect, getButton, getHeading, getRadio, openTab, test } from './support/fixtures';
 import { dropReplies } from './support/network';
 import {
   addCustomRule,
   approveProposal,
+  confirmDeletion,
   fillGiftForm,
   invitePartner,
   pressButtons,
@@ -118,8 +110,7 @@ const JOURNEYS = {
     },
     async deleteAccount(page) {
       await pressButtons(page, 'Delete account');
-      await getField(page, 'Password').fill(TEST_PASSWORD);
-      await pressButtons(page, 'Delete my account');
+      await confirmDeletion(page);
       await expect(getHeading(page, 'Promises you make together')).toBeVisible();
     },
   },

@@ -14,7 +14,7 @@ import {
   openTab,
   test,
 } from './support/fixtures';
-import { breakBackend, recordResponses } from './support/network';
+import { breakBackend, getReceivedText, waitForListeners } from './support/network';
 import { addCustomRule, pressButtons, readDeviceStorage } from './support/steps';
 
 test.use({ expectsNetworkErrors: true });
@@ -127,12 +127,14 @@ test.describe('faults', { tag: '@faults' }, () => {
     });
 
     test('an up-to-date device reads three documents to show Home', async () => {
-      await openTab(page, 'Home');
-      const getReceivedText = await recordResponses(page);
-      const getReadPaths = async () =>
-        [...new Set((await getReceivedText()).match(/(?<=\/documents\/)[\w/-]+/g))].sort();
-      const { id } = couple.inviter;
       await takePersonalityTest(couple.inviter, Array(10).fill(3));
+      await openTab(page, 'Home');
+      await page.reload();
+      await waitForListeners(page);
+      const getReadPaths = async () =>
+        [...new Set((await getReceivedText(page)).match(/(?<=\/documents\/)[\w/-]+/g))].sort();
+      const { id } = couple.inviter;
+
       await expect
         .poll(getReadPaths)
         .toEqual([

@@ -1,3 +1,4 @@
+import { callAs } from '@/dev/seed/callAs';
 import { createCouple } from '@/dev/seed/couples';
 import { CORRECT_CHOICE, startAnsweringRound, startRound } from '@/dev/seed/quiz';
 
@@ -12,8 +13,8 @@ import {
   openTab,
   test,
 } from './support/fixtures';
-import { recordResponses } from './support/network';
-import { pressButtons, writeQuiz } from './support/steps';
+import { getReceivedText } from './support/network';
+import { pressButtons, readDeviceStorage, writeQuiz } from './support/steps';
 
 async function answerQuiz(page, prefix, correctCount) {
   await pressButtons(page, 'Start guessing');
@@ -30,7 +31,6 @@ test("acceptance 7: the first writer waits, and nothing that the partner's brows
 }) => {
   const { inviter, invitee } = await createCouple();
   const [hana, ken] = await Promise.all([openApp(inviter, { path: '/quiz' }), openApp(invitee)]);
-  const getReceivedText = await recordResponses(ken);
   await pressButtons(hana, 'Start new round');
   await writeQuiz(hana, 'Hana');
   await expect(getHeading(hana, 'Waiting for partner')).toBeVisible();
@@ -38,14 +38,14 @@ test("acceptance 7: the first writer waits, and nothing that the partner's brows
   await pressButtons(ken, 'Your turn Write your questions');
   await getGroup(ken, 'Question 1 of 5').waitFor();
   // The round's prompts prove that Firestore's stream is being recorded.
-  expect(await getReceivedText()).toContain('guesserText');
-  expect(await getReceivedText()).not.toMatch(/Hana (true|false|note)/);
+  expect(await getReceivedText(ken)).toContain('guesserText');
+  expect(await getReceivedText(ken)).not.toMatch(/Hana (true|false|note)/);
 
   await writeQuiz(ken, 'Ken');
   await pressButtons(ken, 'Start guessing');
   await getButton(ken, 'Hana true 1').waitFor();
-  expect(await getReceivedText()).toContain('Hana true 1');
-  expect(await getReceivedText()).not.toMatch(/correctIndex|Hana note/);
+  expect(await getReceivedText(ken)).toContain('Hana true 1');
+  expect(await getReceivedText(ken)).not.toMatch(/correctIndex|Hana note/);
 });
 
 test('acceptance 8: results show both scores and the notes', async ({ openApp }) => {
@@ -69,10 +69,10 @@ test('acceptance 8: results show both scores and the notes', async ({ openApp })
 });
 
 test.describe('the writer', () => {
-  let page, question;
+  let couple, round, page, question;
   test.beforeEach(async ({ openApp }) => {
-    const couple = await createCouple();
-    await startRound(couple);
+    couple = await createCouple();
+    round = await startRound(couple);
     page = await openApp(couple.inviter, { path: '/quiz/write' });
     question = getGroup(page, 'Question 1 of 5');
     await getField(question, 'Choice 1').fill('Kyoto');
@@ -97,6 +97,12 @@ test.describe('the writer', () => {
     await pressButtons(question, 'Remove choice 3');
     await writeQuiz(page, 'Hana');
     await expect(getHeading(page, 'Waiting for partner')).toBeVisible();
+  });
+
+  test('drops its stored draft when the partner cancels the round', async () => {
+    await expect.poll(() => readDeviceStorage(page)).toContain('Kyoto');
+    await callAs(couple.invitee, 'cancelQuizRound', round);
+    await expect.poll(() => readDeviceStorage(page)).not.toContain('Kyoto');
   });
 
   test('keeps its draft, with a removed choice, across a reload', async () => {

@@ -10,6 +10,7 @@ import {
   getHeading,
   getRadio,
   getText,
+  openTab,
   test,
 } from './support/fixtures';
 import {
@@ -202,4 +203,14 @@ test("the browser's Back returns from a screen that Home opened in another tab",
   await getHeading(page, 'Proposal').waitFor();
   await page.goBack();
   await expect(getButton(page, /Review Hana's proposal/)).toBeVisible();
+});
+
+test("Home's tile returns to the Rules root instead of stacking a second one", async ({
+  openApp,
+}) => {
+  const page = await openApp((await createCouple()).inviter, { path: '/rules/history' });
+  await openTab(page, 'Home');
+  await pressButtons(page, /^Rules/);
+  await expect(getHeading(page, 'No rules yet')).toBeVisible();
+  await expect(page.getByText('No history yet')).toHaveCount(0);
 });

@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { createAccount } from '@/dev/seed/accounts';
-import { adminDatabase } from '@/dev/seed/adminDatabase';
 import { createCouple } from '@/dev/seed/couples';
-import { createSavedSuggestion } from '@/dev/seed/situations';
+import { createSavedSuggestion, setSuggestionCount } from '@/dev/seed/situations';
 import { scheduleModelFailure } from '@/dev/standIns/failures';
-import { getCurrentUsage } from '@/domain/account/usage';
 
 import { fetchCollection } from '../emulator/inspection';
 import {
@@ -107,16 +105,38 @@ test.describe('a solo user', () => {
     expect(sentBodies.join() + (await readDeviceStorage(page))).not.toContain(marker);
   });
 
+  test('gets help when the model flags the text', async () => {
+    await scheduleModelFailure('safetyConcern', marker);
+    await submitFight(page, marker);
+    await pressButtons(page, 'Agree and send');
+    await expect(getHeading(page, 'Your safety comes first')).toBeVisible();
+  });
+
   test('finds the result after leaving and relaunching during the call', async () => {
     // The reply never reaches the page.
     await dropReplies(page, () => new Promise(() => undefined));
     await fillGiftForm(page, marker);
     await pressButtons(page, 'Get a suggestion', 'Agree and send');
-    await expect.poll(fetchRequests).toHaveLength(1);
+    await expect.poll(fetchRequests).toMatchObject([{ status: 'succeeded' }]);
 
     await page.goto('/situations');
     await pressButtons(page, 'Latest suggestion');
     await expect(getHeading(page, `Gift ideas: ${marker}`)).toBeVisible();
+  });
+
+  test('is asked before leaving a form with typed text', async () => {
+    await fillGiftForm(page, marker);
+    await pressButtons(page, 'Back', 'Not now');
+    await expect(getField(page, 'Occasion')).toHaveValue(marker);
+    await pressButtons(page, 'Back', 'Leave');
+    await expect(getHeading(page, 'Situations')).toBeVisible();
+  });
+
+  test('finds the form empty behind the help screen', async () => {
+    await submitFight(page, 'he hit me');
+    await getHeading(page, 'Your safety comes first').waitFor();
+    await pressButtons(page, 'Back');
+    await expect(getField(page, 'What happened?')).toBeEmpty();
   });
 
   test('regenerates with a new request', async () => {
@@ -141,17 +161,18 @@ test.describe('a solo user', () => {
   test.describe('whose request is refused', () => {
     test.use({ expectsNetworkErrors: true });
 
-    test('gets help when the model flags the text', async () => {
-      await scheduleModelFailure('safetyConcern', marker);
-      await submitFight(page, marker);
-      await pressButtons(page, 'Agree and send');
-      await expect(getHeading(page, 'Your safety comes first')).toBeVisible();
+    test('keeps the last suggestion when Regenerate hits the limit', async () => {
+      await setSuggestionCount(account, 19);
+      await fillGiftForm(page, marker);
+      await pressButtons(page, 'Get a suggestion', 'Agree and send', 'Regenerate');
+      await page.getByRole('alert').waitFor();
+      await page.goto('/situations');
+      await pressButtons(page, 'Latest suggestion');
+      await expect(getHeading(page, `Gift ideas: ${marker}`)).toBeVisible();
     });
 
     test('is told when the daily limit resets', async () => {
-      await adminDatabase
-        .doc(`usage/${account.id}`)
-        .set({ ...getCurrentUsage(null, Date.now()), suggestionCount: 20 });
+      await setSuggestionCount(account, 20);
       await fillGiftForm(page, marker);
       await pressButtons(page, 'Get a suggestion', 'Agree and send');
       await expect(page.getByRole('alert')).toContainText(/limit of 20 suggestions.*12:00 AM/);

@@ -12,7 +12,7 @@ import {
   getText,
   test,
 } from './support/fixtures';
-import { recordResponses } from './support/network';
+import { getReceivedText } from './support/network';
 import {
   approveProposal,
   changeAnswer,
@@ -31,7 +31,6 @@ test.describe('agreeing together', { tag: '@together' }, () => {
   }) => {
     const { inviter, invitee } = await createCouple();
     const [hana, ken] = await Promise.all([openApp(inviter, { path: '/rules' }), openApp(invitee)]);
-    const getReceivedText = await recordResponses(ken);
     await pressButtons(hana, /^Answer apart/, /^Money & property/);
     await selectChoices(hana, 'Married');
     await pressButtons(hana, 'Start answering');
@@ -42,7 +41,7 @@ test.describe('agreeing together', { tag: '@together' }, () => {
 
     await pressButtons(ken, /Answer apart/, /Money & property/);
     await selectChoices(ken, 'Separate accounts only', 'In proportion to income', 'Once a year');
-    expect(await getReceivedText()).not.toContain('A secret boat');
+    expect(await getReceivedText(ken)).not.toContain('A secret boat');
     await pressButtons(ken, "I'm done", 'Submit answers');
     for (const page of [hana, ken])
       await expect(getHeading(page, 'You agree on 1 of 4')).toBeVisible();

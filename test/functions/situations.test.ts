@@ -5,10 +5,9 @@ import { createAccount } from '@/dev/seed/accounts';
 import { adminDatabase } from '@/dev/seed/adminDatabase';
 import { callAs } from '@/dev/seed/callAs';
 import { createCouple } from '@/dev/seed/couples';
-import { createGiftRequest } from '@/dev/seed/situations';
+import { createGiftRequest, setSuggestionCount } from '@/dev/seed/situations';
 import { scheduleModelFailure } from '@/dev/standIns/failures';
 import { STAND_IN_MODEL_SETTINGS } from '@/dev/standIns/server';
-import { getCurrentUsage } from '@/domain/account/usage';
 import { requestCompletion } from '@/functions/src/situations/modelClient';
 
 import {
@@ -31,12 +30,6 @@ function requestGift(interests = '', overrides = {}) {
     ...createGiftRequest({ interests: `${marker} ${interests}` }),
     ...overrides,
   });
-}
-
-function setSuggestionCount(suggestionCount) {
-  return adminDatabase
-    .doc(`usage/${user.id}`)
-    .set({ ...getCurrentUsage(null, Date.now()), suggestionCount });
 }
 
 async function fetchReceivedPrompt() {
@@ -101,7 +94,7 @@ describe('a failure of the model', () => {
   });
 
   test('is refunded, so that a retry succeeds at the limit', async () => {
-    await setSuggestionCount(19);
+    await setSuggestionCount(user, 19);
     await scheduleModelFailure('serverError', marker);
     await requestGift();
     expect((await requestGift()).request.status).toBe('succeeded');
@@ -160,20 +153,20 @@ test('an unsaved request expires after 30 days', async () => {
 
 describe('the daily limit', () => {
   test('with 18 used, five simultaneous requests make two model calls', async () => {
-    await setSuggestionCount(18);
+    await setSuggestionCount(user, 18);
     await getSortedOutcomes(Array.from({ length: 5 }, () => requestGift()));
     expect(await fetchStandInRequests(marker)).toHaveLength(2);
   });
 
   test('is not reset by deleting requests', async () => {
-    await setSuggestionCount(19);
+    await setSuggestionCount(user, 19);
     await requestGift();
     await callAs(user, 'deleteSituationRequests', {});
     expect(await getOutcome(requestGift())).toBe('suggestionLimit');
   });
 
   test("resets at the day's end", async () => {
-    await setSuggestionCount(20);
+    await setSuggestionCount(user, 20);
     await adminDatabase.doc(`usage/${user.id}`).update({ resetsAt: Date.now() - 1 });
     expect(await getOutcome(requestGift())).toBe('ok');
   });
@@ -185,10 +178,18 @@ describe('a safety concern', () => {
     expect(await fetchStandInRequests(marker)).toEqual([]);
   });
 
-  test('from the model leaves no stored request', async () => {
+  test('from the model is reported again on a retry', async () => {
     await scheduleModelFailure('safetyConcern', marker);
-    expect(await getOutcome(requestGift())).toBe('safetyConcern');
-    expect(await fetchCollection(`users/${user.id}/situationRequests`)).toEqual([]);
+    const { request } = await requestGift();
+    expect((await requestGift('', { requestId: request.id })).request.hasSafetyConcern).toBe(true);
+  });
+
+  test('from the model removes the text, also from an earlier failed attempt', async () => {
+    for (const failure of ['serverError', 'safetyConcern']) {
+      await scheduleModelFailure(failure, marker);
+      await requestGift();
+    }
+    expect(await scanDatabase(marker)).toEqual([]);
   });
 
   test('that is dismissed gets advice without the text being stored', async () => {

@@ -16,9 +16,7 @@ async function pickDay(date) {
   if (Platform.OS === 'ios') {
     await act(async () => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, date));
   } else {
-    jest
-      .spyOn(DateTimePickerAndroid, 'open')
-      .mockImplementation(({ onValueChange }) => onValueChange({}, date));
+    DateTimePickerAndroid.open.mockImplementation(({ onValueChange }) => onValueChange({}, date));
     await press(/\d, \d{4}/);
   }
 }

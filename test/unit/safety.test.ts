@@ -2,6 +2,13 @@ import { hasSafetyConcern } from '@/domain/safety/concern';
 
 test.each([
   'he hit me',
+  'He hurt me last night',
+  'I am afraid of Ken',
+  'I hit my fiancé',
+  'he made me have sex',
+  '健太が怖い',
+  '夫にけられた',
+  '夫に首をつかまれた',
   'HE  HIT\nME',
   'ｈｅ ｈｉｔ ｍｅ',
   'I slapped her',
@@ -34,6 +41,8 @@ test.each([
   'She likes grapes and therapy podcasts',
   "I don't want to live in Osaka",
   'a hit musical',
+  "I hurt my wife's feelings",
+  '最近避けられている',
   '洗い物のことでけんかした',
   'DVDを見るのが好き',
   '怖い映画が好き',

@@ -35,17 +35,17 @@ export function AnswerCardFrame({
 }: AnswerCardFrameProps): ReactNode {
   const containerRef = useRef<View>(null);
   const { reveal } = useScrollControls();
-  const isOpen = isExpanded || problem !== undefined;
+
   useEffect(() => {
     if (problem) reveal(containerRef.current);
   }, [problem, reveal]);
 
   return (
-    <View ref={containerRef} collapsable={false} className={isOpen ? '' : OFFSCREEN_SKIP_CLASS}>
+    <View ref={containerRef} collapsable={false} className={isExpanded ? '' : OFFSCREEN_SKIP_CLASS}>
       <Card groupLabel={title}>
         <Pressable
           role="button"
-          aria-expanded={isOpen}
+          aria-expanded={isExpanded}
           onPress={onToggle}
           className="-m-3 min-h-touch gap-2 p-3 active:opacity-70"
         >
@@ -57,11 +57,11 @@ export function AnswerCardFrame({
             <Text variant="strong" className="flex-1">
               {title}
             </Text>
-            <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="muted" size="small" />
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="muted" size="small" />
           </View>
-          {!isOpen && <Caption numberOfLines={3}>{summary}</Caption>}
+          {!isExpanded && <Caption numberOfLines={3}>{summary}</Caption>}
         </Pressable>
-        {isOpen && children}
+        {isExpanded && children}
       </Card>
     </View>
   );

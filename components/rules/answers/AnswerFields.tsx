@@ -1,37 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getMaxLength, validateAnswer } from '@/domain/rules/answerValidation';
 import type { RuleAnswer, Translation } from '@/domain/rules/item';
 import { detectLanguage, getOtherLanguage } from '@/domain/shared/language';
-import type { ValidationIssue } from '@/domain/shared/validation';
 
+import { AnswerTextField } from './AnswerTextField';
 import { Button } from '../../shared/Button';
-import { useIssueMessage } from '../../shared/form/useIssueMessage';
-import { TextField, type TextFieldProps } from '../../shared/TextField';
-
-interface AnswerTextFieldProps extends TextFieldProps {
-  issue?: ValidationIssue;
-  showsAllIssues: boolean;
-}
-
-/** As in every form, an issue shows after blur or a submit, and an empty field only after a submit. */
-function AnswerTextField({
-  issue,
-  showsAllIssues,
-  ...fieldProps
-}: AnswerTextFieldProps): ReactNode {
-  const [isBlurred, setIsBlurred] = useState(false);
-  const getIssueMessage = useIssueMessage();
-  const isIssueShown = showsAllIssues || (isBlurred && issue?.message !== 'required');
-  return (
-    <TextField
-      {...fieldProps}
-      error={isIssueShown ? getIssueMessage(issue) : undefined}
-      onBlur={() => setIsBlurred(true)}
-    />
-  );
-}
 
 interface AnswerFieldsProps {
   answer: RuleAnswer;
@@ -72,7 +47,7 @@ export function AnswerFields({
         <AnswerTextField
           {...titleProps}
           label={t('rules.editor.ruleTitle')}
-          defaultValue={answer.title}
+          text={answer.title}
           issue={issues.title}
           onChangeText={(title) => onChange({ ...answer, title })}
         />
@@ -80,7 +55,7 @@ export function AnswerFields({
       <AnswerTextField
         {...bodyProps}
         label={bodyLabel}
-        defaultValue={answer.body}
+        text={answer.body}
         issue={issues.body}
         onChangeText={(body) => onChange({ ...answer, body })}
       />
@@ -97,7 +72,7 @@ export function AnswerFields({
         <AnswerTextField
           {...titleProps}
           label={t('rules.editor.translatedTitle', { language })}
-          defaultValue={translation.title}
+          text={translation.title}
           issue={issues.translatedTitle}
           onChangeText={(title) => changeTranslation({ title })}
         />
@@ -107,7 +82,7 @@ export function AnswerFields({
           {...bodyProps}
           label={t('rules.editor.translatedBody', { language })}
           hint={t('rules.editor.translationHint')}
-          defaultValue={translation.body}
+          text={translation.body}
           issue={issues.translatedBody}
           onChangeText={(body) => changeTranslation({ body })}
         />

@@ -48,6 +48,7 @@ export const QuestionCard = memo(function QuestionCard({
   );
   const isAnswered = item !== undefined && !isBlankAnswer(item);
   const [isExpanded, setIsExpanded] = useState(!isAnswered);
+  if (problem && !isExpanded) setIsExpanded(true);
   // Reopening the card undoes a skip that was tapped by mistake.
   const answerBeforeSkip = useRef<RuleItem>(undefined);
 
@@ -63,7 +64,6 @@ export const QuestionCard = memo(function QuestionCard({
     else editor.update((answers) => unskipQuestion(answers, question.id));
   }
 
-  const openProblem = isSkipped ? undefined : problem;
   const unansweredSummary = isSkipped ? t('rules.editor.skipped') : question.prompt[language];
   return (
     <AnswerCardFrame
@@ -72,14 +72,14 @@ export const QuestionCard = memo(function QuestionCard({
       isAnswered={isAnswered}
       isExpanded={isExpanded && !isSkipped}
       onToggle={toggleCard}
-      problem={openProblem}
+      problem={problem}
     >
       <Text variant="heading">{question.prompt[language]}</Text>
       <Caption>{question.rationale[language]}</Caption>
-      {openProblem?.code === 'requiredUnanswered' && !isAnswered && (
+      {problem?.code === 'requiredUnanswered' && !isAnswered && (
         <FieldError message={t('rules.editor.answerOrSkip')} />
       )}
-      <QuestionInput question={question} problem={openProblem} />
+      <QuestionInput question={question} problem={problem} />
       {isAnswered && (
         <LegalNotes coupleKind={editor.household.coupleKind} itemKeys={[question.id]} />
       )}

@@ -23,6 +23,7 @@ export function TextAnswer({
   const [item, saveAnswer] = useAnswer(question.id);
   const answer =
     item ?? createBlankAnswer({ key: question.id, topic: question.topic, source: 'template' });
+  // On a phone the field can keep its focus, and so its text, while the button is tapped.
   const [fieldsKey, setFieldsKey] = useState(0);
 
   function insertExample(): void {

@@ -27,6 +27,7 @@ export const CustomRuleCard = memo(function CustomRuleCard({
   const [item, saveAnswer] = useAnswer(itemKey);
   const isAnswered = item !== undefined && isValidAnswer(item);
   const [isExpanded, setIsExpanded] = useState(!isAnswered);
+  if (problem && !isExpanded) setIsExpanded(true);
   if (!item) return null;
 
   const { title, body } = getRuleTexts(item);

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -35,6 +35,10 @@ export function SubmitFooter({ draft, problem, onProblem }: SubmitFooterProps): 
       currentProblem?.code === problem?.code && currentProblem?.target?.key === problem?.target?.key
     );
   });
+
+  useEffect(() => {
+    if (!isProblemOpen) onProblem(null);
+  }, [isProblemOpen, onProblem]);
 
   function reviewDraft(): void {
     const newProblem = findDraftProblem(draft.getDraft(), pendingProposalId);

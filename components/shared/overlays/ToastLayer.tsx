@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
@@ -17,6 +18,8 @@ export function ToastLayer(): ReactNode {
   return (
     <Toaster
       theme="dark"
+      // On iOS the full-window overlay would take over VoiceOver until the toast goes.
+      fullWindowOverlay={false}
       offset={offset}
       duration={TOAST_DURATION_MS}
       visibleToasts={1}
@@ -27,4 +30,5 @@ export function ToastLayer(): ReactNode {
 
 export function showToast(message: string): void {
   toast.success(message);
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
 }

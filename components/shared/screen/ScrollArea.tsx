@@ -9,9 +9,14 @@ const REVEAL_MARGIN = spacing.control + spacing.section * 2;
 interface ScrollControls {
   /** Scrolls as little as is needed to show `view`. */
   reveal: (view: View | null) => void;
+  /** Reveals `view` whenever the keyboard resizes the viewport, until the returned function is called. */
+  keepVisible: (view: View | null) => () => void;
 }
 
-const ScrollContext = createContext<ScrollControls>({ reveal: () => undefined });
+const ScrollContext = createContext<ScrollControls>({
+  reveal: () => undefined,
+  keepVisible: () => () => undefined,
+});
 
 export function useScrollControls(): ScrollControls {
   return useContext(ScrollContext);
@@ -28,8 +33,14 @@ export function ScrollArea({
   const contentRef = useRef<View>(null);
   const viewport = useRef({ offset: 0, height: 0 });
 
+  const pinnedViews = useRef(new Set<View | null>());
+
   const controls = useMemo<ScrollControls>(
     () => ({
+      keepVisible: (view) => {
+        pinnedViews.current.add(view);
+        return () => pinnedViews.current.delete(view);
+      },
       reveal: (view) => {
         // Waits a frame, so that the view's new size is laid out.
         requestAnimationFrame(() => {
@@ -61,6 +72,7 @@ export function ScrollArea({
       }}
       onLayout={({ nativeEvent }) => {
         viewport.current.height = nativeEvent.layout.height;
+        if (Platform.OS !== 'web') pinnedViews.current.forEach(controls.reveal);
       }}
     >
       <View ref={contentRef} collapsable={false} className={contentClassName}>

@@ -13,7 +13,7 @@ import {
 import { warn } from 'firebase-functions/logger';
 
 import { ModelError, requestCompletion } from './modelClient';
-import { reserveRequest, settleRequest } from './requestDocument';
+import { removeInputsOfFailedRequests, reserveRequest, settleRequest } from './requestDocument';
 import { requireUser } from '../account/userDocument';
 import { readCouple } from '../couple/coupleDocument';
 import { getDatabase } from '../shared/database';
@@ -74,6 +74,7 @@ export const generateSuggestion = defineCallable(
       inputs: call.isSafetyConcernDismissed ? null : inputs,
       status: 'pending',
       suggestion: null,
+      hasSafetyConcern: false,
       saved: false,
       createdAt: Date.now(),
       revision: 0,
@@ -83,7 +84,7 @@ export const generateSuggestion = defineCallable(
 
     const reply = await askModel({ ...call, inputs }, displayNames);
     const request = await settleRequest(pendingRequest, reply);
-    if (reply === 'safetyConcern') throw new RefusalError('safetyConcern');
+    if (request.hasSafetyConcern) await removeInputsOfFailedRequests(caller.id);
     return { request };
   },
   { secrets: ['AI_API_KEY'], timeoutSeconds: FUNCTION_TIMEOUT_MS / 1000 },

@@ -13,9 +13,9 @@ import { isEqual } from 'es-toolkit';
 import { readUsage, writeUsage } from '../account/usageDocument';
 import { requireUser } from '../account/userDocument';
 import {
-  deleteDocument,
   getDatabase,
   readDocument,
+  rewriteDocuments,
   updateDocument,
   writeDocument,
 } from '../shared/database';
@@ -26,11 +26,11 @@ function getRequestPath({ userId, id }: SituationRequest): string {
   return `${paths.situationRequests(userId)}/${id}`;
 }
 
-function hasSameContent(first: SituationRequest, second: SituationRequest): boolean {
+function hasSameContent(stored: SituationRequest, retry: SituationRequest): boolean {
   return (
-    first.kind === second.kind &&
-    first.language === second.language &&
-    isEqual(first.inputs, second.inputs)
+    stored.kind === retry.kind &&
+    stored.language === retry.language &&
+    (stored.hasSafetyConcern || isEqual(stored.inputs, retry.inputs))
   );
 }
 
@@ -58,14 +58,20 @@ export function reserveRequest(request: SituationRequest): Promise<SituationRequ
   });
 }
 
-/** Stores the model's `reply`, which is null after a failure. A safety concern deletes the request. */
+/** Stores the model's `reply`, which is null after a failure. A safety concern removes the text. */
 export function settleRequest(
   request: SituationRequest,
   reply: ModelReply | null,
 ): Promise<SituationRequest> {
   const path = getRequestPath(request);
-  const suggestion = reply === 'safetyConcern' ? null : reply;
-  const result = { status: suggestion ? 'succeeded' : 'failed', suggestion } as const;
+  const hasSafetyConcern = reply === 'safetyConcern';
+  const suggestion = hasSafetyConcern ? null : reply;
+  const result = {
+    status: suggestion ? 'succeeded' : 'failed',
+    inputs: hasSafetyConcern ? null : request.inputs,
+    suggestion,
+    hasSafetyConcern,
+  } as const;
   return getDatabase().runTransaction(async (transaction) => {
     // The request or the account may have been deleted during the call; neither is recreated.
     const [storedRequest, usage] = await Promise.all([
@@ -78,8 +84,13 @@ export function settleRequest(
       request.userId,
       settleAllowance(usage, request.id, suggestion !== null),
     );
-    if (reply === 'safetyConcern') deleteDocument(transaction, path);
-    else if (storedRequest) updateDocument<SituationRequest>(transaction, path, result);
+    if (storedRequest) updateDocument<SituationRequest>(transaction, path, result);
     return { ...request, ...result };
   });
+}
+
+/** A failed request may hold the text that a later attempt was flagged for. */
+export function removeInputsOfFailedRequests(userId: string): Promise<void> {
+  const requests = getDatabase().collection(paths.situationRequests(userId));
+  return rewriteDocuments(requests.where('status', '==', 'failed'), () => ({ inputs: null }));
 }

@@ -21,6 +21,15 @@ interface DeviceStoreOptions<Value> {
   schema: Schema<Value>;
 }
 
+const draftStores: { getState: () => Record<string, DeviceEntry<unknown>> }[] = [];
+
+/** Also true for a draft that could not be written to storage. */
+export function hasDraftInMemory(): boolean {
+  return draftStores.some((store) =>
+    Object.values(store.getState()).some(({ value }) => value !== null),
+  );
+}
+
 /** The signed-in user's values of one type, keyed by id, in memory and in device storage. */
 export class DeviceStore<Value> {
   readonly entries: StoreApi<Record<string, DeviceEntry<Value>>> = createSessionStore({});
@@ -28,6 +37,7 @@ export class DeviceStore<Value> {
 
   constructor(options: DeviceStoreOptions<Value>) {
     this.options = options;
+    if (options.area === 'drafts') draftStores.push(this.entries);
   }
 
   /** Null if the value is absent or not loaded yet. */

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { createDevice, MESSAGES, signIn } from '../../browser/device';
+import { recordResponses, waitForListeners } from './network';
 
 export const test = base.extend({
   /** Set by tests that cause refused or failed requests, which the browser logs as errors. */
@@ -21,9 +22,11 @@ export const test = base.extend({
         if (message.type() === 'error' && !isExpected)
           errors.push(`${message.text()} at ${message.location().url}`);
       });
+      await recordResponses(page);
       await page.goto('/');
       if (account) await signIn(page, account.email, MESSAGES[language]);
       if (path) await page.goto(path);
+      if (account) await waitForListeners(page);
       return page;
     });
 

@@ -34,9 +34,9 @@ export function dropReplies(page, shouldDrop) {
   });
 }
 
-/** Records every response body, including Firestore's open streams. Reloads the page. */
-export async function recordResponses(page) {
-  await page.addInitScript(() => {
+/** Records every response body, including Firestore's open streams.  */
+export function recordResponses(page) {
+  return page.addInitScript(() => {
     const requests = [];
     const fetchedBodies = [];
     const { send } = XMLHttpRequest.prototype;
@@ -60,6 +60,17 @@ export async function recordResponses(page) {
     window.getReceivedText = () =>
       [...fetchedBodies, ...requests.map(({ responseText }) => responseText)].join('\n');
   });
-  await page.reload();
-  return () => page.evaluate(() => window.getReceivedText());
+}
+
+/** All that the page has received since it loaded. */
+export function getReceivedText(page) {
+  return page.evaluate(() => window.getReceivedText());
+}
+
+/**
+ * Waits for the first snapshots of the profile, the personality result, and the couple or the
+ * invites. On the emulator, a listener can miss a write that commits while it attaches.
+ */
+export function waitForListeners(page) {
+  return page.waitForFunction(() => window.getReceivedText().match(/"CURRENT"/g)?.length >= 3);
 }

@@ -99,6 +99,11 @@ export async function fillGiftForm(page, occasion) {
   await getField(page, 'Budget in yen').fill('1.5万');
 }
 
+export async function confirmDeletion(page) {
+  await getField(page, 'Password').fill(TEST_PASSWORD);
+  await pressButtons(page, 'Delete my account');
+}
+
 export function readDeviceStorage(page) {
   return page.evaluate(() => JSON.stringify({ ...localStorage, ...sessionStorage }));
 }
