@@ -32,10 +32,13 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    // Listed first, so that it runs last.
+    './plugins/withoutPushEntitlement',
     ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],
     [

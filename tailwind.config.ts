@@ -11,7 +11,7 @@ const toPixels = (points: number): string => `${points}px`;
 const toRem = (points: number): string => `${points / 16}rem`;
 
 export default {
-  content: { relative: true, files: ['./app/**/*.tsx', './components/**/*.tsx'] },
+  content: { relative: true, files: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'] },
   presets: [nativeWindPreset],
   darkMode: 'class',
   theme: {

@@ -21,6 +21,8 @@ const STROKES = {
   partner: { stroke: colors.personality, strokeWidth: 2.5, strokeDasharray: '6 5' },
 };
 
+/** The side labels have a quarter of the width. The list below repeats them at full scale. */
+const MAX_AXIS_LABEL_SCALE = 1.25;
 const GRID_SCORES = [25, 50, 75, 100];
 
 /** A score is its distance from the origin. The first trait points up, and the rest run clockwise. */
@@ -65,7 +67,7 @@ function Plot({ series }: { series: ChartSeries[] }): ReactNode {
 function AxisLabel({ trait, className = '' }: { trait: Trait; className?: string }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Caption className={`text-center ${className}`}>
+    <Caption maxFontSizeMultiplier={MAX_AXIS_LABEL_SCALE} className={`text-center ${className}`}>
       {t(`personality.traits.${trait}.axis`)}
     </Caption>
   );
@@ -93,11 +95,11 @@ export function RadarChart({ series }: { series: ChartSeries[] }): ReactNode {
     <View accessible role="img" aria-label={t('personality.chartLabel')} className="-mx-4 gap-1">
       <AxisLabel trait="openness" />
       <View className="flex-row items-center">
-        <AxisLabel trait="stability" className="flex-1 pb-10" />
+        <AxisLabel trait="stability" className="flex-1 pb-10 web:min-w-fit" />
         <View className="aspect-square w-1/2">
           <Plot series={series} />
         </View>
-        <AxisLabel trait="conscientiousness" className="flex-1 pb-10" />
+        <AxisLabel trait="conscientiousness" className="flex-1 pb-10 web:min-w-fit" />
       </View>
       <View className="flex-row justify-evenly">
         <AxisLabel trait="agreeableness" />

@@ -48,7 +48,7 @@ export function Text({
       aria-level={headingLevel}
       accessibilityLanguage={language}
       lineBreakStrategyIOS="standard"
-      className={`${VARIANT_CLASSES[variant][language]} ${className}`}
+      className={`min-w-0 ${VARIANT_CLASSES[variant][language]} ${className}`}
       style={[{ color: colors[color] }, style]}
       {...props}
     />

@@ -68,7 +68,7 @@ async function seedRules(couple: LinkedCouple, firstItems: RuleAnswer[]): Promis
     message: 'A few changes now that I am back at work.',
     items: replaceAnswers(secondItems, [
       createTemplateAnswer('large-purchases', { optionId: 'from-100000-yen' }),
-      createTemplateAnswer('meals', { optionId: 'together' }),
+      createTemplateAnswer('meals', { optionId: 'one-member', memberId: invitee.id }),
       createCustomAnswer(
         'Sunday breakfast',
         'We eat breakfast together on Sundays, without phones.',
@@ -117,11 +117,12 @@ export async function seedHistory(couple: LinkedCouple): Promise<void> {
   await takePersonalityTest(couple.invitee, [2, 1, 3, 2, 4, 4, 4, 4, 5, 2]);
 }
 
+/** Resolves to the couple with history. */
 export async function seedSampleData({
   usesStandInModel,
 }: {
   usesStandInModel: boolean;
-}): Promise<void> {
+}): Promise<LinkedCouple> {
   const { hana, ken, yui, alex, sora } = TEST_LOGINS;
   const [livedInCouple] = await Promise.all([
     createCouple(hana, ken),
@@ -133,4 +134,5 @@ export async function seedSampleData({
     // A real model is not called without the developer asking.
     usesStandInModel && createSavedSuggestion(livedInCouple.invitee),
   ]);
+  return livedInCouple;
 }

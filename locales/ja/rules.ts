@@ -56,7 +56,7 @@ export const rules: Messages['rules'] = {
     useExample: 'この例をもとに書く',
     skip: 'スキップ',
     removeAnswer: '回答を消してスキップ',
-    skipped: 'スキップしました。タップすると回答できます。',
+    skipped: 'スキップ中。タップすると回答できます。',
     skipRest: 'このテーマの残りをスキップ',
     answerOrSkip: '回答するか、スキップしてください。',
     addCustomRule: '独自のルールを追加',

@@ -5,7 +5,7 @@ import { createAccount } from '@/dev/seed/accounts';
 import { createCouple } from '@/dev/seed/couples';
 import { agreeOnVersion } from '@/dev/seed/rules';
 
-import { TOURS } from '../browser/screenTour';
+import { TOURS } from '../browser/tours';
 import {
   expect,
   getButton,

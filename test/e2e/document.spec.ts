@@ -12,7 +12,7 @@ import {
   getText,
   test,
 } from './support/fixtures';
-import { breakBackend } from './support/network';
+import { breakBackend } from '../browser/network';
 import { addCustomRule, pressButtons, startFirstDraft, submitFirstDraft } from './support/steps';
 
 const removeSpaces = (text) => text.normalize('NFKC').replace(/\s/g, '');

@@ -13,7 +13,7 @@ import {
   signIn,
   test,
 } from './support/fixtures';
-import { dropReplies } from './support/network';
+import { dropReplies } from '../browser/network';
 import { addCustomRule, pressButtons, readDeviceStorage } from './support/steps';
 
 const DRAFT_TEXT = 'We eat breakfast toge';

@@ -21,7 +21,7 @@ import {
   submitCredentials,
   test,
 } from './support/fixtures';
-import { breakBackend } from './support/network';
+import { breakBackend } from '../browser/network';
 import { addCustomRule, confirmDeletion, pressButtons, readDeviceStorage } from './support/steps';
 
 test.describe('leaving', { tag: '@faults' }, () => {

@@ -7,7 +7,7 @@ import { callables } from '@/domain/callables';
 
 import { fetchUserDocuments } from '../emulator/inspection';
 import { expect, getButton, getHeading, getRadio, openTab, test } from './support/fixtures';
-import { dropReplies } from './support/network';
+import { dropReplies } from '../browser/network';
 import {
   addCustomRule,
   approveProposal,

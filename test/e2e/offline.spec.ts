@@ -14,7 +14,7 @@ import {
   openTab,
   test,
 } from './support/fixtures';
-import { breakBackend, getReceivedText, waitForListeners } from './support/network';
+import { breakBackend, getReceivedText, waitForListeners } from '../browser/network';
 import { addCustomRule, pressButtons, readDeviceStorage } from './support/steps';
 
 test.use({ expectsNetworkErrors: true });

@@ -18,7 +18,7 @@ import {
   test,
   waitForScreen,
 } from './support/fixtures';
-import { dropReplies } from './support/network';
+import { dropReplies } from '../browser/network';
 import { fillGiftForm, pressButtons, readDeviceStorage } from './support/steps';
 
 const getAdBanner = (page) => page.getByTestId('ad-banner').filter({ visible: true });

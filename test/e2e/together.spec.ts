@@ -12,7 +12,7 @@ import {
   getText,
   test,
 } from './support/fixtures';
-import { getReceivedText } from './support/network';
+import { getReceivedText } from '../browser/network';
 import {
   approveProposal,
   changeAnswer,

@@ -10,6 +10,7 @@ import { useDraftSelector, type DraftSource } from '@/lib/stores/core/draftHandl
 import { ProgressBar } from '../../shared/ProgressBar';
 import { getSelectionClass, Selectable } from '../../shared/Selectable';
 import { Caption, Text } from '../../shared/Text';
+import { useGridCellClass } from '../../shared/useGridCellClass';
 import { useAnswerEditor } from '../answers/AnswerEditorContext';
 import { useRuleLabels } from '../useRuleLabels';
 
@@ -31,6 +32,7 @@ function TopicTab({
   const done =
     total - useDraftSelector(draft, (content) => getOpenQuestions(content, topic).length);
   const progress = t('rules.editor.progress', { done, total });
+  const cellClass = useGridCellClass();
   const isSelected = topic === selectedTopic;
   return (
     <Selectable
@@ -38,7 +40,7 @@ function TopicTab({
       label={`${title}, ${progress}`}
       isSelected={isSelected}
       onSelect={() => onSelect(topic)}
-      className={`grow basis-2/5 justify-between gap-1 rounded-field p-3 ${getSelectionClass(isSelected)}`}
+      className={`${cellClass} justify-between gap-1 rounded-field p-3 ${getSelectionClass(isSelected)}`}
     >
       <Text variant={isSelected ? 'strong' : 'body'}>{title}</Text>
       <View className="gap-1">

@@ -14,7 +14,7 @@ jest.mock('@/lib/settings', () => ({
   appVersion: '1.0.0',
 }));
 
-// Native modules, which have no implementation under Jest.
+// These need native code, which Jest does not have.
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
@@ -25,6 +25,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: () => null,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('sonner-native', () => ({ Toaster: () => null, toast: { success: jest.fn() } }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: true }) }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
