@@ -34,6 +34,18 @@ The DEV tab at the edge of the app signs these in and opens verification mail.
 `);
 }
 
+function startMetro(servesLan: boolean, signal: AbortSignal): Promise<void> {
+  const environment = {
+    ...EXPO_ENVIRONMENT,
+    // Otherwise the CLI downloads React Native DevTools, which only a phone needs.
+    EXPO_UNSTABLE_HEADLESS: String(!servesLan),
+    // Metro must answer on 127.0.0.1 even where "localhost" resolves to ::1 first.
+    NODE_OPTIONS: '--dns-result-order=ipv4first',
+  };
+  const options = ['--port', String(PORTS.metro), servesLan ? '--lan' : '--localhost'];
+  return runCommand(['expo', 'start', 'dev', ...options], { environment, signal });
+}
+
 async function startDevelopment(): Promise<void> {
   const { lan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
   const host = lan ? '0.0.0.0' : LOOPBACK_HOST;
@@ -45,14 +57,7 @@ async function startDevelopment(): Promise<void> {
       console.log('Seeding sample couples…');
       await seedSampleData({ usesStandInModel: !modelSettings });
       printInstructions();
-      await runCommand(
-        ['expo', 'start', 'dev', '--port', String(PORTS.metro), lan ? '--lan' : '--localhost'],
-        {
-          // Metro must answer on 127.0.0.1 even where "localhost" resolves to ::1 first.
-          environment: { ...EXPO_ENVIRONMENT, NODE_OPTIONS: '--dns-result-order=ipv4first' },
-          signal,
-        },
-      );
+      await startMetro(lan ?? false, signal);
     },
     { host, modelSettings },
   );

@@ -7,7 +7,7 @@ import { countSchema, idSchema, timestampSchema } from '../shared/primitives';
 import { collectionRevisionSchema } from '../shared/revision';
 
 /** The fields with which the owner creates `users/{id}`. */
-export const newUserSchema = z.object({
+const newUserSchema = z.object({
   id: idSchema,
   email: z.string(),
   displayName: z.string(),

@@ -9,7 +9,6 @@ const openRoundSchema = z.object({
   /** The members who have finished the step that `status` names. */
   finishedIds: z.array(idSchema),
 });
-export type OpenRound = z.infer<typeof openRoundSchema>;
 
 export const quizCoupleFields = {
   openQuizRound: openRoundSchema.nullable().default(null),

@@ -5,9 +5,9 @@ import { countCharacters } from '../shared/text';
 import { createIssue, type ValidationIssue } from '../shared/validation';
 
 export const MAX_RULE_COUNT = 100;
-export const RULE_TITLE_MAX_LENGTH = 60;
-export const RULE_BODY_MAX_LENGTH = 1000;
-export const RULE_NOTE_MAX_LENGTH = 300;
+const RULE_TITLE_MAX_LENGTH = 60;
+const RULE_BODY_MAX_LENGTH = 1000;
+const RULE_NOTE_MAX_LENGTH = 300;
 
 type TextField = 'title' | 'body';
 

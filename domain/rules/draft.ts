@@ -27,7 +27,7 @@ export type RuleDraft = z.infer<typeof ruleDraftSchema>;
 /** What the question cards edit, in a rule draft or a questionnaire. */
 export type AnswerSet = Pick<RuleSet, 'items' | 'skippedQuestionIds'>;
 
-export function pickRuleSet({ household, items, skippedQuestionIds }: RuleSet): RuleSet {
+function pickRuleSet({ household, items, skippedQuestionIds }: RuleSet): RuleSet {
   return { household, items, skippedQuestionIds };
 }
 

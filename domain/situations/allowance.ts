@@ -2,7 +2,7 @@ import type { Usage } from '../account/usage';
 import { RefusalError } from '../refusal';
 import { getRequestDeadline, type SituationRequest } from './request';
 
-export const DAILY_SUGGESTION_LIMIT = 20;
+const DAILY_SUGGESTION_LIMIT = 20;
 const DAILY_ATTEMPT_LIMIT = 40;
 
 /** Counts `request` against today's allowance before the model is called, or refuses. */

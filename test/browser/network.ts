@@ -3,9 +3,9 @@ import { PORTS } from '@/dev/endpoints';
 const BACKEND_PORTS = [PORTS.auth, PORTS.firestore, PORTS.functions];
 
 const isBackendUrl = ({ port }) => BACKEND_PORTS.includes(Number(port));
-export const isFunctionUrl = ({ port }) => Number(port) === PORTS.functions;
+const isFunctionUrl = ({ port }) => Number(port) === PORTS.functions;
 
-export function getFunctionName(request) {
+function getFunctionName(request) {
   return request.url().split('/').at(-1);
 }
 

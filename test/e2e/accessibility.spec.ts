@@ -46,30 +46,36 @@ async function activateButtons(page, ...names) {
 }
 
 test.describe('accessibility', { tag: '@a11y' }, () => {
-  for (const language of ['en', 'ja']) {
-    for (const [tourName, runTour] of Object.entries(TOURS)) {
-      test(`the ${tourName} screens have no axe violation in ${language}`, async ({ openApp }) => {
-        test.slow();
-        const page = await openApp(null, { language });
-        const failures = [];
-        await runTour({
-          page,
-          messages: MESSAGES[language],
-          people: [{ displayName: 'Ken' }, { displayName: 'Hana' }],
-          async onScreen(screen) {
-            // Legacy mode skips the scan of frames, which opens a second page and is slow.
-            const { violations } = await new AxeBuilder({ page })
-              .setLegacyMode()
-              .withTags(WCAG_TAGS)
-              .analyze();
-            failures.push(
-              ...violations.map(({ id, nodes }) => `${screen}: ${id}: ${nodes[0].html}`),
-            );
-          },
+  for (const [tourName, runTour] of Object.entries(TOURS)) {
+    test.describe(() => {
+      test.use({ expectsNetworkErrors: tourName === 'faults' });
+
+      for (const language of ['en', 'ja']) {
+        test(`the ${tourName} screens have no axe violation in ${language}`, async ({
+          openApp,
+        }) => {
+          test.slow();
+          const page = await openApp(null, { language });
+          const failures = [];
+          await runTour({
+            page,
+            messages: MESSAGES[language],
+            people: [{ displayName: 'Ken' }, { displayName: 'Hana' }],
+            async onScreen(screen) {
+              // Legacy mode skips the scan of frames, which opens a second page and is slow.
+              const { violations } = await new AxeBuilder({ page })
+                .setLegacyMode()
+                .withTags(WCAG_TAGS)
+                .analyze();
+              failures.push(
+                ...violations.map(({ id, nodes }) => `${screen}: ${id}: ${nodes[0].html}`),
+              );
+            },
+          });
+          expect(failures).toEqual([]);
         });
-        expect(failures).toEqual([]);
-      });
-    }
+      }
+    });
   }
 
   test('two people link and agree on a rule by keyboard alone', async ({ openApp }) => {
