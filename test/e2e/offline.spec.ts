@@ -14,7 +14,8 @@ import {
   openTab,
   test,
 } from './support/fixtures';
-import { breakBackend, getReceivedText, waitForListeners } from '../browser/network';
+import { breakBackend } from '../browser/network';
+import { getReceivedText, waitForListeners } from '../browser/responses';
 import { addCustomRule, pressButtons, readDeviceStorage } from './support/steps';
 
 test.use({ expectsNetworkErrors: true });

@@ -13,7 +13,7 @@ import {
   openTab,
   test,
 } from './support/fixtures';
-import { getReceivedText } from '../browser/network';
+import { getReceivedText } from '../browser/responses';
 import { pressButtons, readDeviceStorage, writeQuiz } from './support/steps';
 
 async function answerQuiz(page, prefix, correctCount) {

@@ -12,7 +12,7 @@ import {
   getText,
   test,
 } from './support/fixtures';
-import { getReceivedText } from '../browser/network';
+import { getReceivedText } from '../browser/responses';
 import {
   approveProposal,
   changeAnswer,

@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { createDevice, MESSAGES, signIn } from '../../browser/device';
-import { recordResponses, waitForListeners } from '../../browser/network';
+import { recordResponses, waitForListeners } from '../../browser/responses';
 
 export const test = base.extend({
   /** Set by tests that cause refused or failed requests, which the browser logs as errors. */
