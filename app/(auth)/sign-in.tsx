@@ -14,7 +14,7 @@ export default function SignInRoute(): ReactNode {
   const { t } = useTranslation();
   const hasExpired = useSessionStore((state) => state.hasExpired);
   return (
-    <Screen isRoot emblem={<BrandMark />} title={t('account.tagline')}>
+    <Screen isRoot logo={<BrandMark />} title={t('account.tagline')}>
       {hasExpired && <Notice kind="warning" message={t('failures.signedOut')} />}
       <CredentialsForm submitLabel={t('account.signIn')} onSubmit={signIn} />
       <Button

@@ -24,10 +24,10 @@ import { SpringEntrance } from '../shared/SpringEntrance';
 import { Text } from '../shared/Text';
 import { useAnnouncement } from '../shared/useAnnouncement';
 
-function Verdict({ isRight }: { isRight: boolean }): ReactNode {
+function GuessFeedback({ isRight }: { isRight: boolean }): ReactNode {
   const { t } = useTranslation();
-  const verdict = isRight ? t('quiz.right') : t('quiz.wrong');
-  useAnnouncement(verdict);
+  const feedback = isRight ? t('quiz.right') : t('quiz.wrong');
+  useAnnouncement(feedback);
   return (
     <SpringEntrance>
       <Text
@@ -36,7 +36,7 @@ function Verdict({ isRight }: { isRight: boolean }): ReactNode {
         color={isRight ? 'success' : 'text'}
         className="text-center"
       >
-        {verdict}
+        {feedback}
       </Text>
     </SpringEntrance>
   );
@@ -113,7 +113,7 @@ function QuestionSequence({
       <ProgressBar fraction={answeredCount / questions.length} />
       <Card>
         <QuestionHeading index={index} text={getGuesserText(prompt, language, partnerName)} />
-        {result && <Verdict isRight={result.chosenIndex === result.correctIndex} />}
+        {result && <GuessFeedback isRight={result.chosenIndex === result.correctIndex} />}
         {result ? (
           <ChoiceOutcome choices={choices} {...result} guesserName={userName} />
         ) : (

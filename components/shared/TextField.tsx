@@ -54,16 +54,16 @@ export function TextField({
   const errorId = useId();
   const containerRef = useRef<View>(null);
   const textClass = useTextClass(inputProps.multiline ? 'body' : 'input');
-  const { reveal, keepVisible } = useScrollControls();
+  const { revealView, keepVisible } = useScrollControls();
   const [isFocused, setIsFocused] = useState(false);
   const [initialText] = useState(inputProps.defaultValue ?? '');
   const [characterCount, setCharacterCount] = useState(() => countCharacters(initialText.trim()));
 
   useEffect(() => {
     if (!isFocused) return undefined;
-    if (Keyboard.isVisible()) reveal(containerRef.current);
+    if (Keyboard.isVisible()) revealView(containerRef.current);
     return keepVisible(containerRef.current);
-  }, [isFocused, reveal, keepVisible]);
+  }, [isFocused, revealView, keepVisible]);
 
   return (
     <View ref={containerRef} collapsable={false} className="gap-2">

@@ -7,7 +7,7 @@ import { formatDate } from '@/domain/shared/format';
 import type { SituationRequest } from '@/domain/situations/request';
 import { useLanguage } from '@/lib/stores/languageStore';
 import { deleteSuggestion } from '@/lib/stores/savedSuggestionsStore';
-import { forgetRequest } from '@/lib/stores/situationsStore';
+import { discardRequest } from '@/lib/stores/situationsStore';
 
 import { SITUATION_ICONS } from './situationIcons';
 import { Card } from '../shared/Card';
@@ -22,7 +22,7 @@ export function SavedSuggestionCard({ request }: { request: SituationRequest }):
 
   async function deleteRequest(): Promise<void> {
     await deleteSuggestion(request);
-    forgetRequest(request.id);
+    discardRequest(request.id);
   }
 
   return (

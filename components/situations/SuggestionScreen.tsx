@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { goBack } from '@/lib/navigation';
-import { forgetRequest, requestSuggestion } from '@/lib/stores/situationsStore';
+import { discardRequest, requestSuggestion } from '@/lib/stores/situationsStore';
 
 import { ConsentCard } from './ConsentCard';
 import { SuggestionFailure } from './SuggestionFailure';
@@ -21,10 +21,10 @@ export function SuggestionScreen({ requestId }: { requestId: string }): ReactNod
   const isFlagged = state.status === 'failed' && state.failure === 'safetyConcern';
 
   // Flagged text stays in memory only while the user can still dismiss the concern.
-  const forgetFlaggedText = useEffectEvent(() => {
-    if (isFlagged) forgetRequest(requestId);
+  const discardFlaggedText = useEffectEvent(() => {
+    if (isFlagged) discardRequest(requestId);
   });
-  useEffect(() => () => forgetFlaggedText(), []);
+  useEffect(() => () => discardFlaggedText(), []);
 
   async function dismissConcern(): Promise<void> {
     if (!query) return goBack();

@@ -9,12 +9,12 @@ export function startReporter(dsn: string): (error: unknown) => void {
     captureException(error);
   }
 
-  function report(error: unknown): void {
+  function reportError(error: unknown): void {
     // An unhandled rejection here would be reported in turn, without end.
     sendError(error).catch(() => console.warn('Crash report was not sent: SDK failed to load'));
   }
 
-  window.addEventListener('error', (event) => report(event.error));
-  window.addEventListener('unhandledrejection', (event) => report(event.reason));
-  return report;
+  window.addEventListener('error', (event) => reportError(event.error));
+  window.addEventListener('unhandledrejection', (event) => reportError(event.reason));
+  return reportError;
 }

@@ -88,7 +88,7 @@ export function consentAndRequestSuggestion(query: SuggestionQuery): Promise<voi
 }
 
 /** Drops the call `requestId` with its typed text, and the link to it from the Situations tab. */
-export function forgetRequest(requestId: string): void {
+export function discardRequest(requestId: string): void {
   const { userId } = getSessionScope();
   if (callStore.getState().call?.query.requestId === requestId) callStore.setState({ call: null });
   if (latestRequestIds.get(userId) === requestId) latestRequestIds.set(userId, null);

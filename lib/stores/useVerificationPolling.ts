@@ -21,11 +21,14 @@ export function useVerificationPolling(): void {
     function checkVerification(): void {
       if (AppState.currentState === 'active') refreshIdentity().catch(reportUnexpectedError);
     }
-    function poll(delayMs: number): void {
+    function pollVerification(delayMs: number): void {
       checkVerification();
-      timer = setTimeout(() => poll(Math.min(delayMs * BACKOFF_FACTOR, MAX_DELAY_MS)), delayMs);
+      timer = setTimeout(
+        () => pollVerification(Math.min(delayMs * BACKOFF_FACTOR, MAX_DELAY_MS)),
+        delayMs,
+      );
     }
-    poll(FIRST_DELAY_MS);
+    pollVerification(FIRST_DELAY_MS);
     // Returning from the mail app is the likeliest moment.
     const subscription = AppState.addEventListener('change', checkVerification);
     return () => {

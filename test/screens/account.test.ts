@@ -8,7 +8,7 @@ import {
   IDENTITY,
   launchApp,
   launchSignedOut,
-  press,
+  pressControl,
   screen,
   typeText,
   USER,
@@ -26,12 +26,12 @@ test('a first sign-in leads through Profile setup to Home', async () => {
   await launchSignedOut();
   await typeText('E-mail address', IDENTITY.email);
   await typeText('Password', 'password');
-  await press('Sign in');
+  await pressControl('Sign in');
 
   await typeText('Display name', ' Hana ');
   await typeText('Birth year', '平成5年');
-  await press('Female', 'radio');
-  await press('Save profile');
+  await pressControl('Female', 'radio');
+  await pressControl('Save profile');
 
   expect(await screen.findByText('Link with your partner')).toBeOnTheScreen();
   expect(database.get('users/hana')).toMatchObject({ displayName: 'Hana', birthYear: 1993 });
@@ -46,7 +46,7 @@ test('a sent invite shows as waiting', async () => {
   callFunction.mockResolvedValue({ user: { ...USER, revision: 1, outgoingInvite } });
   await launchApp('/link');
   await typeText("Partner's e-mail address", 'ＫＥＮ@example.test');
-  await press('Send invite');
+  await pressControl('Send invite');
 
   expect(callFunction).toHaveBeenCalledWith(
     'sendInvite',
@@ -57,6 +57,6 @@ test('a sent invite shows as waiting', async () => {
 
 test('Settings switches the language', async () => {
   await launchApp('/settings');
-  await press('日本語', 'radio');
+  await pressControl('日本語', 'radio');
   expect(screen.getByRole('heading', { name: '設定' })).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
-import { fireEvent, launchApp, press, screen } from './support/app';
+import { fireEvent, launchApp, pressControl, screen } from './support/app';
 
 test('answering 3 to everything shows the chart with 50 for every trait', async () => {
   await launchApp('/personality');
-  await press('Take the test');
+  await pressControl('Take the test');
   for (const rating of screen.getAllByRole('radio', { name: /^3:/ })) fireEvent.press(rating);
-  await press('See my chart');
+  await pressControl('See my chart');
 
   expect(await screen.findByLabelText(/Radar chart/)).toBeOnTheScreen();
   expect(screen.getAllByText('50')).toHaveLength(5);

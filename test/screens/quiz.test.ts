@@ -1,7 +1,7 @@
 import { QUIZ_PROMPTS_BY_THEME } from '@/domain/quiz/bank';
 import { callFunction } from '@/lib/firestore/callFunction';
 
-import { COUPLE_ID, createCouple, launchApp, press, screen } from './support/app';
+import { COUPLE_ID, createCouple, launchApp, pressControl, screen } from './support/app';
 
 const prompts = QUIZ_PROMPTS_BY_THEME[0].slice(0, 5);
 
@@ -21,8 +21,8 @@ test("the tab says that it is the user's turn", async () => {
 
 test('the writer refuses empty questions', async () => {
   await launchWithRound('writing');
-  await press('Start writing');
-  await press('Submit');
+  await pressControl('Start writing');
+  await pressControl('Submit');
   expect(screen.getAllByText('Please fill this in.')).toHaveLength(10);
   expect(callFunction).not.toHaveBeenCalled();
 });
@@ -38,8 +38,8 @@ test('a pick locks and shows whether it was right', async () => {
     .mockResolvedValueOnce({ questions })
     .mockResolvedValueOnce({ questions: questions.with(0, answeredQuestion) });
   await launchWithRound('answering');
-  await press('Start guessing');
-  await press('Nara');
+  await pressControl('Start guessing');
+  await pressControl('Nara');
 
   expect(screen.getByText('Not this time')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Kyoto' })).toBeNull();

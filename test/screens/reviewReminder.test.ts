@@ -6,14 +6,22 @@ import {
 
 import { callFunction } from '@/lib/firestore/callFunction';
 
-import { COUPLE_ID, createCouple, launchApp, press, screen, USER, VERSION } from './support/app';
+import {
+  COUPLE_ID,
+  createCouple,
+  launchApp,
+  pressControl,
+  screen,
+  USER,
+  VERSION,
+} from './support/app';
 
 const couple = createCouple({
   activeVersionNo: 1,
   reviewIntervalMonths: 3,
   lastReviewedAt: new Date(2099, 0, 15).getTime(),
 });
-const toggleReminder = () => press('Remind me on that day', 'checkbox');
+const toggleReminder = () => pressControl('Remind me on that day', 'checkbox');
 
 beforeEach(() => launchApp('/rules', couple, { ruleProposals: [VERSION] }));
 
@@ -49,8 +57,8 @@ test.each([
     user: { ...USER, pastCoupleIds: [COUPLE_ID], revision: 1 },
   });
   await toggleReminder();
-  await press('Settings', 'tab');
+  await pressControl('Settings', 'tab');
   cancelScheduledNotificationAsync.mockClear();
-  for (const name of buttonNames) await press(name);
+  for (const name of buttonNames) await pressControl(name);
   expect(cancelScheduledNotificationAsync).toHaveBeenCalled();
 });

@@ -10,7 +10,7 @@ import {
   createCouple,
   createProposal,
   launchApp,
-  press,
+  pressControl,
   screen,
   typeText,
   VERSION,
@@ -29,11 +29,11 @@ test('the editor submits a changed answer through the review sheet', async () =>
   const proposal = createProposal({ id: 'next', status: 'pending', revision: 2 });
   callFunction.mockResolvedValue({ proposal });
   await launchWithVersion('/rules');
-  await press('Propose changes');
-  await press(/Bank accounts/);
-  await press('Separate accounts only', 'radio');
-  await press('Submit to partner');
-  await press('Send proposal');
+  await pressControl('Propose changes');
+  await pressControl(/Bank accounts/);
+  await pressControl('Separate accounts only', 'radio');
+  await pressControl('Submit to partner');
+  await pressControl('Send proposal');
 
   expect(callFunction.mock.calls).toMatchObject([
     ['submitProposal', { baseVersionNo: 1, items: [{ optionId: 'separate' }] }],
@@ -42,7 +42,7 @@ test('the editor submits a changed answer through the review sheet', async () =>
 
 test('a keystroke renders only its own card', async () => {
   await launchWithVersion('/rules/edit');
-  await press('Add custom rule');
+  await pressControl('Add custom rule');
   await typeText('Rule', 'W');
   AnswerCardFrame.mockClear();
 
@@ -58,11 +58,11 @@ test("approving the partner's proposal asks first, and then shows the new versio
   });
   const couple = createCouple({ pendingProposal: { id: 'proposal', proposerId: 'ken' } });
   await launchApp('/', couple, { ruleProposals: [createProposal({ status: 'pending' })] });
-  await press(/Review Ken's proposal/);
-  await press('Approve');
+  await pressControl(/Review Ken's proposal/);
+  await pressControl('Approve');
   expect(callFunction).not.toHaveBeenCalled();
 
-  await press('Approve these rules');
+  await pressControl('Approve these rules');
   expect(callFunction).toHaveBeenCalledWith('approveProposal', {
     coupleId: COUPLE_ID,
     proposalId: 'proposal',
@@ -75,8 +75,8 @@ test('the PDF is printed as A4 and handed to the share sheet', async () => {
   printedFile.write('PDF');
   printToFileAsync.mockResolvedValue({ uri: printedFile.uri });
   await launchWithVersion('/rules');
-  await press('Export PDF');
-  await press('Create PDF');
+  await pressControl('Export PDF');
+  await pressControl('Create PDF');
 
   expect(printToFileAsync).toHaveBeenCalledWith(
     expect.objectContaining({

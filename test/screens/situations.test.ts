@@ -5,7 +5,7 @@ import { PlaceholderAd } from '@/dev/client/PlaceholderAd';
 import { callFunction } from '@/lib/firestore/callFunction';
 import { provideServices } from '@/lib/services';
 
-import { act, launchApp, press, screen, typeText } from './support/app';
+import { act, launchApp, pressControl, screen, typeText } from './support/app';
 
 function emitKeyboardEvent(name) {
   const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
@@ -17,7 +17,7 @@ async function pickDay(date) {
     await act(async () => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, date));
   } else {
     DateTimePickerAndroid.open.mockImplementation(({ onValueChange }) => onValueChange({}, date));
-    await press(/\d, \d{4}/);
+    await pressControl(/\d, \d{4}/);
   }
 }
 
@@ -41,11 +41,11 @@ test('a date plan is requested for the local day that was picked, and shown', as
   };
   callFunction.mockResolvedValue({ request: { kind: 'date', status: 'succeeded', suggestion } });
   await launchApp('/situations/date');
-  await press('Male', 'radio');
+  await pressControl('Male', 'radio');
   await typeText("Partner's age", '３０歳');
   await pickDay(new Date(2099, 3, 4, 23, 30));
-  await press('Get a suggestion');
-  await press('Agree and send');
+  await pressControl('Get a suggestion');
+  await pressControl('Agree and send');
 
   expect(callFunction.mock.lastCall[1].inputs).toMatchObject({
     partnerAge: '30',

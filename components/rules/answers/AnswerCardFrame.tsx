@@ -34,11 +34,11 @@ export function AnswerCardFrame({
   children,
 }: AnswerCardFrameProps): ReactNode {
   const containerRef = useRef<View>(null);
-  const { reveal } = useScrollControls();
+  const { revealView } = useScrollControls();
 
   useEffect(() => {
-    if (problem) reveal(containerRef.current);
-  }, [problem, reveal]);
+    if (problem) revealView(containerRef.current);
+  }, [problem, revealView]);
 
   return (
     <View ref={containerRef} collapsable={false} className={isExpanded ? '' : OFFSCREEN_SKIP_CLASS}>

@@ -30,7 +30,7 @@ export function useAction<Arguments extends unknown[]>(
   // A second tap can arrive before the render that shows `isBusy`.
   const isRunning = useRef(false);
 
-  async function run(...actionArguments: Arguments): Promise<void> {
+  async function runAction(...actionArguments: Arguments): Promise<void> {
     if (isRunning.current || !isAvailable) return;
     isRunning.current = true;
     setIsBusy(true);
@@ -48,5 +48,5 @@ export function useAction<Arguments extends unknown[]>(
     setIsBusy(false);
   }
 
-  return { run, isBusy, isAvailable, failure };
+  return { run: runAction, isBusy, isAvailable, failure };
 }

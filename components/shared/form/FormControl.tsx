@@ -15,9 +15,9 @@ export function FormControl<Values, Value>({
   ...fieldProps
 }: FormControlProps<Values, Value>): ReactNode {
   const containerRef = useRef<View>(null);
-  const { reveal } = useScrollControls();
+  const { revealView } = useScrollControls();
   const { value, setValue, error } = useFormField<Values, Value>(fieldProps, () =>
-    reveal(containerRef.current),
+    revealView(containerRef.current),
   );
   return (
     <View ref={containerRef} collapsable={false} className="gap-3">

@@ -64,11 +64,11 @@ export function useValidatedForm<Values, Output>({
     return subscription.unsubscribe;
   }, [api]);
 
-  function submit(): void {
+  function submitForm(): void {
     // handleSubmit stops at existing errors, and would miss a field that mounted since.
     void api.validate('change');
     void api.handleSubmit();
   }
 
-  return { ...action, run: submit, api, defaultValues, focusHandlers };
+  return { ...action, run: submitForm, api, defaultValues, focusHandlers };
 }

@@ -8,7 +8,7 @@ import { ScrollArea } from './ScrollArea';
 
 export interface ScreenProps extends FrameProps, HeadingProps {
   /** Shown above the title. */
-  emblem?: ReactNode;
+  logo?: ReactNode;
   /** A change remounts the content, scrolled to the top. */
   contentKey?: string;
   children: ReactNode;
@@ -17,7 +17,7 @@ export interface ScreenProps extends FrameProps, HeadingProps {
 export function Screen({
   title,
   subtitle,
-  emblem,
+  logo,
   contentKey,
   children,
   ...frameProps
@@ -28,7 +28,7 @@ export function Screen({
         key={contentKey}
         contentClassName={`gap-section px-gutter pb-8 ${frameProps.isRoot ? 'pt-8' : 'pt-1'}`}
       >
-        {emblem}
+        {logo}
         <PageHeading title={title} subtitle={subtitle} />
         {children}
       </ScrollArea>

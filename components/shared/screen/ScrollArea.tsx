@@ -8,13 +8,13 @@ const REVEAL_MARGIN = spacing.control + spacing.section * 2;
 
 interface ScrollControls {
   /** Scrolls as little as is needed to show `view`. */
-  reveal: (view: View | null) => void;
+  revealView: (view: View | null) => void;
   /** Reveals `view` whenever the keyboard resizes the viewport, until the returned function is called. */
   keepVisible: (view: View | null) => () => void;
 }
 
 const ScrollContext = createContext<ScrollControls>({
-  reveal: () => undefined,
+  revealView: () => undefined,
   keepVisible: () => () => undefined,
 });
 
@@ -41,7 +41,7 @@ export function ScrollArea({
         pinnedViews.current.add(view);
         return () => pinnedViews.current.delete(view);
       },
-      reveal: (view) => {
+      revealView: (view) => {
         // Waits a frame, so that the view's new size is laid out.
         requestAnimationFrame(() => {
           if (!contentRef.current) return;
@@ -72,7 +72,7 @@ export function ScrollArea({
       }}
       onLayout={({ nativeEvent }) => {
         viewport.current.height = nativeEvent.layout.height;
-        if (Platform.OS !== 'web') pinnedViews.current.forEach(controls.reveal);
+        if (Platform.OS !== 'web') pinnedViews.current.forEach(controls.revealView);
       }}
     >
       <View ref={contentRef} collapsable={false} className={contentClassName}>

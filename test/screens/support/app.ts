@@ -86,7 +86,7 @@ export async function launchSignedOut(initialUrl = '/') {
   await screen.findAllByRole('heading');
 }
 
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   const element = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(element));
 }
