@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -19,6 +20,9 @@ interface IconProps {
 /** Decorative: the text beside it carries the meaning. */
 export function Icon({ name, color, size = 'medium' }: IconProps): ReactNode {
   const tone = useTone(color);
+  // Left to load its own font, Ionicons raises an unhandled rejection in an offline browser.
+  const [isFontLoaded] = useFonts(Ionicons.font);
+  if (!isFontLoaded) return <View style={{ width: iconSizes[size], height: iconSizes[size] }} />;
   return <Ionicons aria-hidden name={name} size={iconSizes[size]} color={colors[tone]} />;
 }
 

@@ -72,7 +72,8 @@ test.describe('faults', { tag: '@faults' }, () => {
   test('without a network, sign-in is disabled', async ({ openApp }) => {
     const page = await openApp();
     await page.waitForLoadState('networkidle');
-    await page.context().setOffline(true);
+    // The banner's icon font cannot load, which must not raise an error.
+    await Promise.all([page.waitForEvent('requestfailed'), page.context().setOffline(true)]);
     await expect(getButton(page, 'Sign in')).toBeDisabled();
   });
 

@@ -15,7 +15,7 @@ export const test = base.extend({
     await provide(async (account, { path, language = 'en', ...contextOptions } = {}) => {
       const page = await createDevice(browser, { locale: language, ...contextOptions });
       pages.push(page);
-      page.on('pageerror', (error) => errors.push(error.stack));
+      page.on('pageerror', (error) => errors.push(error.stack || error.message));
       page.on('console', (message) => {
         const isExpected =
           expectsNetworkErrors && message.text().startsWith('Failed to load resource');
