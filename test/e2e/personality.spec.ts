@@ -1,6 +1,7 @@
 import { createAccount, takePersonalityTest } from '@/dev/seed/accounts';
 import { createCouple } from '@/dev/seed/couples';
 
+import { waitForDocument } from '../emulator/inspection';
 import { expect, getButton, getGroup, getText, test } from './support/fixtures';
 import { pressButtons } from './support/steps';
 
@@ -34,9 +35,12 @@ test('acceptance 11: answering 3 to everything charts 50 for every trait', async
 });
 
 test("a retake shows on the partner's chart at once", async ({ openApp }) => {
-  const { inviter, invitee } = await createCouple();
+  const { coupleId, inviter, invitee } = await createCouple();
   for (const account of [inviter, invitee])
     await takePersonalityTest(account, [5, 1, 5, 1, 5, 1, 5, 1, 5, 1]);
+  await waitForDocument(`couples/${coupleId}`, ({ members }) =>
+    Object.values(members).every(({ traits }) => traits),
+  );
   const [hana, ken] = await Promise.all(
     [inviter, invitee].map((account) => openApp(account, { path: '/personality' })),
   );

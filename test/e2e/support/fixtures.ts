@@ -3,6 +3,12 @@ import { test as base, expect } from '@playwright/test';
 import { createDevice, MESSAGES, signIn } from '../../browser/device';
 import { recordResponses, waitForListeners } from '../../browser/responses';
 
+/**
+ * Under load the emulator can refuse the first poll of a new stream. The SDK then probes the
+ * network with an image, which this browser cannot resolve, and opens another stream.
+ */
+const STREAM_RESTART_URL = /\/Listen\/channel\?.*&RID=rpc&.*&AID=0&|\/cleardot\.gif/;
+
 export const test = base.extend({
   /** Set by tests that cause refused or failed requests, which the browser logs as errors. */
   expectsNetworkErrors: [false, { option: true }],
@@ -18,7 +24,8 @@ export const test = base.extend({
       page.on('pageerror', (error) => errors.push(error.stack || error.message));
       page.on('console', (message) => {
         const isExpected =
-          expectsNetworkErrors && message.text().startsWith('Failed to load resource');
+          message.text().startsWith('Failed to load resource') &&
+          (expectsNetworkErrors || STREAM_RESTART_URL.test(message.location().url));
         if (message.type() === 'error' && !isExpected)
           errors.push(`${message.text()} at ${message.location().url}`);
       });
