@@ -6,7 +6,7 @@ import { getQuizStage } from '@/domain/quiz/stage';
 import { openInTab } from '@/lib/navigation';
 
 import { useCoupleContext } from '../couple/CoupleContext';
-import { LinkedCard } from '../couple/LinkStatusCard';
+import { LinkedCard } from '../couple/LinkedCard';
 import { QuestionnaireEntryCard } from '../questionnaire/QuestionnaireEntryCard';
 import { ReviewDueCard } from '../reviewDate/ReviewDueCard';
 import { PendingProposalCard, RejectedProposalCard } from '../rules/review/ProposalCards';

@@ -1,24 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isInviteExpired, type OutgoingInvite } from '@/domain/invites/invite';
+import { type OutgoingInvite } from '@/domain/invites/invite';
 import { formatDate } from '@/domain/shared/format';
 import { useLanguage } from '@/lib/stores/languageStore';
 import { sendCommand } from '@/lib/stores/sendCommand';
-import { useUser } from '@/lib/stores/userStore';
 
 import { ActionButton } from '../shared/action/ActionButton';
 import { useAction } from '../shared/action/useAction';
 import { ShareButton } from '../shared/ShareButton';
 import { StatusCard } from '../shared/StatusCard';
-import { useNow } from '../shared/useNow';
-
-/** The user's outgoing invite, unless it has expired. */
-export function usePendingInvite(): OutgoingInvite | null {
-  const { outgoingInvite } = useUser();
-  const now = useNow();
-  return outgoingInvite && !isInviteExpired(outgoingInvite, now) ? outgoingInvite : null;
-}
 
 export function OutgoingInviteCard({ invite }: { invite: OutgoingInvite }): ReactNode {
   const { t } = useTranslation();

@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QuizPrompt } from '@/domain/quiz/prompt';
+import { removeChoice } from '@/domain/quiz/questionInput';
 import {
   CHOICE_MAX_LENGTH,
   MAX_CHOICE_COUNT,
   MIN_CHOICE_COUNT,
   QUIZ_NOTE_MAX_LENGTH,
-  removeChoice,
   type QuestionInput,
   type QuizFormValues,
-} from '@/domain/quiz/question';
+} from '@/domain/quiz/questionInput';
 import { useLanguage } from '@/lib/stores/languageStore';
 
 import { QuestionHeading } from './QuestionHeading';

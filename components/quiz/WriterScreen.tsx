@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NO_CORRECT_INDEX, quizFormSchema, type QuestionInput } from '@/domain/quiz/question';
+import { NO_CORRECT_INDEX, quizFormSchema, type QuestionInput } from '@/domain/quiz/questionInput';
 import type { QuizRound } from '@/domain/quiz/round';
 import { useDeviceSelector } from '@/lib/stores/core/deviceStore';
 import { quizDrafts, submitQuizQuestions } from '@/lib/stores/quizStore';

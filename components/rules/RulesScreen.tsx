@@ -14,7 +14,8 @@ import { StatusCard } from '../shared/StatusCard';
 import { DraftCard } from './editor/DraftCard';
 import { PendingProposalCard, RejectedProposalCard } from './review/ProposalCards';
 import { RuleListScreen } from './RuleListScreen';
-import { ExportPdfButton, VersionCard } from './VersionCard';
+import { VersionCard } from './VersionCard';
+import { ExportPdfButton } from '../agreement/ExportPdfButton';
 
 export function RulesScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +5,6 @@ import { View } from 'react-native';
 import type { RuleVersion } from '@/domain/rules/proposal';
 
 import { useRuleLabels } from './useRuleLabels';
-import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
 import { Caption, Text } from '../shared/Text';
 
@@ -30,21 +28,5 @@ export function VersionCard({
       </View>
       {children}
     </Card>
-  );
-}
-
-export function ExportPdfButton({
-  version: { coupleId, versionNo },
-}: {
-  version: RuleVersion;
-}): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Button
-      variant="secondary"
-      className="grow"
-      label={t('agreement.export')}
-      onPress={() => router.push({ pathname: '/rules/export', params: { coupleId, versionNo } })}
-    />
   );
 }

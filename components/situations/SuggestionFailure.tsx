@@ -8,7 +8,7 @@ import type { SuggestionQuery } from '@/lib/stores/situationsStore';
 
 import { RepeatRequestButton } from './RepeatRequestButton';
 import { SuggestionEntries, useDisplayedEntries } from './SuggestionEntries';
-import { FailureNotice } from '../shared/action/ActionButton';
+import { FailureNotice } from '../shared/action/FailureNotice';
 import { Notice } from '../shared/Notice';
 import { Text } from '../shared/Text';
 

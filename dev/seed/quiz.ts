@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { RoundRequest } from '@/domain/quiz/callables';
 import { QUESTIONS_PER_ROUND } from '@/domain/quiz/prompt';
-import type { QuestionInput } from '@/domain/quiz/question';
+import type { QuestionInput } from '@/domain/quiz/questionInput';
 
 import type { Account } from './accounts';
 import { callAs } from './callAs';

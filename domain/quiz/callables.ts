@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
-import { partnerQuestionSchema, quizFormSchema } from './question';
+import { partnerQuestionSchema } from './question';
+import { quizFormSchema } from './questionInput';
 import { quizRoundSchema } from './round';
 import { coupleReplySchema, coupleRequestSchema } from '../couple/couple';
 import type { CallableTable } from '../shared/callable';

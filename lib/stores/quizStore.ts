@@ -3,12 +3,8 @@ import { useCallback } from 'react';
 import type { Couple } from '@/domain/couple/couple';
 import { paths } from '@/domain/paths';
 import type { RoundRequest } from '@/domain/quiz/callables';
-import {
-  quizDraftSchema,
-  type PartnerQuestion,
-  type QuestionInput,
-  type QuizDraft,
-} from '@/domain/quiz/question';
+import type { PartnerQuestion } from '@/domain/quiz/question';
+import { quizDraftSchema, type QuestionInput, type QuizDraft } from '@/domain/quiz/questionInput';
 import { quizRoundSchema, type QuizRound } from '@/domain/quiz/round';
 
 import { CACHE_BUDGETS } from './cacheBudgets';

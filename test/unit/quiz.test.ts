@@ -1,5 +1,5 @@
 import { QUIZ_PROMPTS_BY_THEME } from '@/domain/quiz/bank';
-import { quizFormSchema, removeChoice } from '@/domain/quiz/question';
+import { removeChoice, quizFormSchema } from '@/domain/quiz/questionInput';
 import { selectPrompts } from '@/domain/quiz/selectPrompts';
 
 const allPrompts = QUIZ_PROMPTS_BY_THEME.flat();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CoupleContext, useCoupleView } from '@/components/couple/CoupleContext';
-import { SoloCard } from '@/components/couple/LinkStatusCard';
+import { SoloCard } from '@/components/couple/SoloCard';
 import { CoupleCards } from '@/components/home/CoupleCards';
 import { FeatureTiles } from '@/components/home/FeatureTiles';
 import { UnavailableCard } from '@/components/shared/LoadBoundary';

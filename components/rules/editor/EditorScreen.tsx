@@ -8,6 +8,8 @@ import { goBack } from '@/lib/navigation';
 import { useDraftSelector, type DraftHandle } from '@/lib/stores/core/draftHandle';
 import { ruleDrafts } from '@/lib/stores/ruleDraftStore';
 
+import { SkipTopicButton } from './SkipTopicButton';
+import { useRuleDraftEditor } from './useRuleDraftEditor';
 import { useCoupleContext } from '../../couple/CoupleContext';
 import { Button } from '../../shared/Button';
 import { Disclosure } from '../../shared/Disclosure';
@@ -19,9 +21,8 @@ import { PendingProposalCard } from '../review/ProposalCards';
 import { useRuleLabels } from '../useRuleLabels';
 import { RuleDraftGate } from './RuleDraftGate';
 import { SubmitFooter } from './SubmitFooter';
-import { SkipTopicButton, TopicQuestions } from './TopicQuestions';
+import { TopicQuestions } from './TopicQuestions';
 import { TopicTabs } from './TopicTabs';
-import { useRuleDraftEditor } from './useRuleDraftEditor';
 
 function DraftEditor({
   draft,

@@ -9,8 +9,8 @@ import { useConnection } from '@/lib/stores/connectionStore';
 import { useDraftSelector, type DraftHandle } from '@/lib/stores/core/draftHandle';
 import { ruleDrafts } from '@/lib/stores/ruleDraftStore';
 
+import { SkipTopicButton } from './SkipTopicButton';
 import { SubmitSheet } from './SubmitSheet';
-import { SkipTopicButton } from './TopicQuestions';
 import { useCoupleContext } from '../../couple/CoupleContext';
 import { DraftNotices } from '../../couple/DraftNotices';
 import { Button } from '../../shared/Button';

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { MAX_RULE_COUNT } from '@/domain/rules/answerValidation';
 import { findQuestion } from '@/domain/rules/bank';
 import { createBlankAnswer } from '@/domain/rules/buildItems';
-import { setAnswer, skipQuestions, type RuleDraft } from '@/domain/rules/draft';
+import { setAnswer, type RuleDraft } from '@/domain/rules/draft';
 import type { DraftProblem } from '@/domain/rules/draftValidation';
 import { isHouseworkTask } from '@/domain/rules/houseworkMap';
-import { getOpenQuestions, getVisibleQuestions } from '@/domain/rules/progress';
+import { getVisibleQuestions } from '@/domain/rules/progress';
 import type { Topic } from '@/domain/rules/topics';
 import { useDraftSelector, type DraftHandle } from '@/lib/stores/core/draftHandle';
 
@@ -29,26 +29,6 @@ interface TopicProps {
 function DraftHouseworkMap(): ReactNode {
   const tasks = useDraftSelector(useAnswerEditor(), ({ items }) => items.filter(isHouseworkTask));
   return <HouseworkMap items={tasks} />;
-}
-
-/** Renders nothing once every question of the topic is answered or skipped. */
-export function SkipTopicButton({
-  draft,
-  topic,
-  onSkip,
-}: TopicProps & { onSkip?: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const openIds = useDraftSelector(draft, (content) =>
-    getOpenQuestions(content, topic).map(({ id }) => id),
-  );
-  if (openIds.length === 0) return null;
-
-  function skipOpenQuestions(): void {
-    draft.update((content) => skipQuestions(content, openIds));
-    onSkip?.();
-  }
-
-  return <Button variant="link" label={t('rules.editor.skipRest')} onPress={skipOpenQuestions} />;
 }
 
 export function TopicQuestions({

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useVersion } from '@/lib/stores/rulesStore';
 
+import { ExportPdfButton } from '../../agreement/ExportPdfButton';
 import { useCoupleContext } from '../../couple/CoupleContext';
 import { ChoiceGroup } from '../../shared/ChoiceGroup';
 import { FallbackScreen } from '../../shared/screen/Screen';
 import { VersionDiff } from '../diff/VersionDiff';
 import { ProposalThread } from '../review/ProposalThread';
 import { RuleListScreen } from '../RuleListScreen';
-import { ExportPdfButton, VersionCard } from '../VersionCard';
+import { VersionCard } from '../VersionCard';
 
 const VIEWS = ['rules', 'changes'] as const;
 

@@ -2,7 +2,6 @@ import { RefusalError } from '@/domain/refusal';
 import { MINUTE_MS } from '@/domain/shared/time';
 
 import { purgeAccount } from './purgeAccount';
-import { createAuthTrigger } from '../shared/authTrigger';
 import { defineCallable } from '../shared/defineCallable';
 
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
@@ -14,6 +13,3 @@ export const deleteAccount = defineCallable('deleteAccount', async (_request, ca
   await purgeAccount(caller.id);
   return {};
 });
-
-/** Covers an account that is deleted outside the app, such as in the Firebase console. */
-export const onUserDelete = createAuthTrigger().onDelete(({ uid }) => purgeAccount(uid));

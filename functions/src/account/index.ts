@@ -1,2 +1,3 @@
-export { deleteAccount, onUserDelete } from './deleteAccount';
+export { deleteAccount } from './deleteAccount';
+export { onUserDelete } from './onUserDelete';
 export { getPrivateRecords } from './getPrivateRecords';

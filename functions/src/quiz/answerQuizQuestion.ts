@@ -4,7 +4,7 @@ import { RefusalError } from '@/domain/refusal';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { closeOpenRound } from './closeRound';
-import { readGuesserQuiz, type GuesserQuiz } from './getPartnerQuiz';
+import { readGuesserQuiz, type GuesserQuiz } from './guesserQuiz';
 import { getAnswersPath } from './privateDocuments';
 import { runCoupleTransaction, writeCouple } from '../couple/coupleDocument';
 import { writeDocument } from '../shared/database';

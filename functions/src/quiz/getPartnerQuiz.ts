@@ -1,39 +1,8 @@
-import { getPartnerId, type Couple } from '@/domain/couple/couple';
 import { redactQuestions } from '@/domain/quiz/question';
-import type { QuizRound } from '@/domain/quiz/round';
-import { RefusalError } from '@/domain/refusal';
-import type { Transaction } from 'firebase-admin/firestore';
 
-import { readAnswers, readQuestions } from './privateDocuments';
-import { readRound } from './roundDocument';
+import { readGuesserQuiz } from './guesserQuiz';
 import { runCoupleTransaction } from '../couple/coupleDocument';
 import { defineCallable } from '../shared/defineCallable';
-
-/** The questions that one member guesses, with that member's answers so far. */
-export type GuesserQuiz = Pick<QuizRound, 'questions' | 'answers'>;
-
-export async function readGuesserQuiz(
-  transaction: Transaction,
-  couple: Couple,
-  roundId: string,
-  guesserId: string,
-): Promise<GuesserQuiz> {
-  const request = { coupleId: couple.id, roundId };
-  if (couple.openQuizRound?.id === roundId) {
-    if (couple.openQuizRound.status !== 'answering') throw new RefusalError('roundNotAnswering');
-    const [questions, answers] = await Promise.all([
-      readQuestions(transaction, request, getPartnerId(couple, guesserId)),
-      readAnswers(transaction, request, guesserId),
-    ]);
-    return { questions, answers };
-  }
-  const round = await readRound(transaction, request);
-  if (round?.status !== 'done') throw new RefusalError('roundClosed');
-  return {
-    questions: round.questions.filter(({ authorId }) => authorId !== guesserId),
-    answers: round.answers.filter(({ answererId }) => answererId === guesserId),
-  };
-}
 
 export const getPartnerQuiz = defineCallable('getPartnerQuiz', ({ coupleId, roundId }, caller) =>
   runCoupleTransaction(coupleId, caller.id, async (transaction, couple) => {

@@ -1,5 +1,6 @@
 import type { Couple } from '@/domain/couple/couple';
-import type { QuestionInput, QuizQuestion } from '@/domain/quiz/question';
+import type { QuizQuestion } from '@/domain/quiz/question';
+import type { QuestionInput } from '@/domain/quiz/questionInput';
 import type { QuizRound } from '@/domain/quiz/round';
 import { RefusalError } from '@/domain/refusal';
 import { incrementRevision } from '@/domain/shared/revision';

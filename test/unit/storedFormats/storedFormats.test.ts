@@ -10,7 +10,7 @@ import {
   questionnaireDraftSchema,
   questionnaireSchema,
 } from '@/domain/questionnaire/questionnaire';
-import { quizDraftSchema } from '@/domain/quiz/question';
+import { quizDraftSchema } from '@/domain/quiz/questionInput';
 import { quizRoundSchema } from '@/domain/quiz/round';
 import { ruleDraftSchema } from '@/domain/rules/draft';
 import { ruleProposalSchema } from '@/domain/rules/proposal';
