@@ -8,6 +8,12 @@ html {
   line-break: strict;
 }
 
+/* Japanese headings and buttons wrap between phrases instead of inside a word. */
+[role='heading'],
+[role='button'] {
+  word-break: auto-phrase;
+}
+
 :focus-visible {
   outline: 2px solid theme('colors.text');
   outline-offset: 2px;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BrandMark } from '@/components/account/BrandMark';
 import { CredentialsForm } from '@/components/account/CredentialsForm';
+import { SwitchLanguageButton } from '@/components/account/SwitchLanguageButton';
 import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
 import { Screen } from '@/components/shared/screen/Screen';
@@ -27,6 +28,7 @@ export default function SignInRoute(): ReactNode {
         label={t('account.forgotPassword')}
         onPress={() => router.push('/reset-password')}
       />
+      <SwitchLanguageButton />
     </Screen>
   );
 }

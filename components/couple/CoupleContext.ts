@@ -31,7 +31,9 @@ export function useCoupleView(couple: Couple | null): CoupleView | null {
     const getName = (memberId: string): string =>
       couple.members[memberId]?.displayName ?? t('couple.formerMember');
     const partnerId = getPartnerId(couple, userId);
-    const [userName, partnerName] = [getName(userId), getName(partnerId)];
+    const [ownName, partnerName] = [getName(userId), getName(partnerId)];
+    // With equal names, nobody could tell whom a rule names.
+    const userName = ownName === partnerName ? t('couple.ownName', { name: ownName }) : ownName;
     return {
       couple,
       userId,

@@ -9,7 +9,8 @@ import { useCouple } from '@/lib/stores/coupleStore';
 import { useUser } from '@/lib/stores/userStore';
 
 import { CoupleContext, useCoupleView } from './CoupleContext';
-import { PastCouples, type CoupleFeature } from './PastCouples';
+import { PastCouples } from './PastCouples';
+import type { CoupleFeature } from '../../domain/couple/history';
 import { Button } from '../shared/Button';
 import { FallbackScreen, Screen } from '../shared/screen/Screen';
 import type { FrameProps } from '../shared/screen/ScreenFrame';

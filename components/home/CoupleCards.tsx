@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isUsersQuestionnaireTurn } from '@/domain/questionnaire/questionnaire';
+import { getQuestionnaireStage } from '@/domain/questionnaire/questionnaire';
 import { getQuizStage } from '@/domain/quiz/stage';
 import { openInTab } from '@/lib/navigation';
 
+import { OutcomeCards } from './OutcomeCards';
 import { useCoupleContext } from '../couple/CoupleContext';
 import { LinkedCard } from '../couple/LinkedCard';
-import { QuestionnaireEntryCard } from '../questionnaire/QuestionnaireEntryCard';
+import { QuestionnaireStatusCard } from '../questionnaire/QuestionnaireStatusCard';
 import { ReviewDueCard } from '../reviewDate/ReviewDueCard';
 import { PendingProposalCard, RejectedProposalCard } from '../rules/review/ProposalCards';
 import { NavigationCard } from '../shared/NavigationCard';
@@ -17,12 +18,18 @@ export function CoupleCards(): ReactNode {
   const { t } = useTranslation();
   const { couple, userId } = useCoupleContext();
   const quizStage = getQuizStage(couple, userId);
+  const unansweredQuestionnaires = couple.questionnaires.filter(
+    (summary) => getQuestionnaireStage(summary, userId) === 'answering',
+  );
   return (
     <>
       <LinkedCard />
+      <OutcomeCards />
       <PendingProposalCard />
       <RejectedProposalCard />
-      {isUsersQuestionnaireTurn(couple.questionnaires, userId) && <QuestionnaireEntryCard />}
+      {unansweredQuestionnaires.map((summary) => (
+        <QuestionnaireStatusCard key={summary.id} summary={summary} />
+      ))}
       {(quizStage === 'writing' || quizStage === 'answering') && (
         <NavigationCard
           tone="quiz"

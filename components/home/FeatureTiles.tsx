@@ -3,37 +3,64 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Couple } from '@/domain/couple/couple';
+import { type CoupleFeature, hasHistory } from '@/domain/couple/history';
 import { getQuizStage } from '@/domain/quiz/stage';
 import { useOpenTab } from '@/lib/navigation';
-import { useActiveCouple } from '@/lib/stores/coupleStore';
+import { useActiveCouple, usePastCouples } from '@/lib/stores/coupleStore';
 import { useUser } from '@/lib/stores/userStore';
 
 import { FeatureTile } from './FeatureTile';
+import type { IconName } from '../shared/Icon';
+
+interface CoupleTileProps {
+  feature: CoupleFeature;
+  icon: IconName;
+  getStatus: (couple: Couple) => string;
+}
+
+/** The tile of a feature that needs a link. */
+function CoupleTile({ feature, icon, getStatus }: CoupleTileProps): ReactNode {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  const isLinked = useUser().coupleId !== null;
+  const couple = useActiveCouple();
+  const hasPastHistory = usePastCouples().some((pastCouple) => hasHistory(pastCouple, feature));
+  const tileProps = {
+    tone: feature,
+    title: t(`${feature}.title`),
+    onPress: (): void => openTab(feature),
+  };
+
+  if (isLinked) {
+    const status = couple ? getStatus(couple) : t('common.loading');
+    return <FeatureTile {...tileProps} icon={icon} status={status} />;
+  }
+  return hasPastHistory ? (
+    <FeatureTile {...tileProps} icon="archive-outline" status={t('home.historyOnly')} />
+  ) : (
+    <FeatureTile {...tileProps} icon="lock-closed-outline" status={t('home.locked')} />
+  );
+}
 
 export function FeatureTiles(): ReactNode {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const user = useUser();
-  const couple = useActiveCouple();
-  const fallbackStatus = user.coupleId ? t('common.loading') : t('home.locked');
-  const rulesStatus = couple?.activeVersionNo
-    ? t('rules.version', { number: couple.activeVersionNo })
-    : t('rules.empty');
+  const userId = useUser().id;
+
   return (
     <View className="flex-row flex-wrap gap-3">
-      <FeatureTile
-        tone="rules"
-        icon={user.coupleId ? 'document-text-outline' : 'lock-closed-outline'}
-        title={t('rules.title')}
-        status={couple ? rulesStatus : fallbackStatus}
-        onPress={() => openTab('rules')}
+      <CoupleTile
+        feature="rules"
+        icon="document-text-outline"
+        getStatus={({ activeVersionNo: number }) =>
+          number > 0 ? t('rules.version', { number }) : t('home.noRules')
+        }
       />
-      <FeatureTile
-        tone="quiz"
-        icon={user.coupleId ? 'chatbubbles-outline' : 'lock-closed-outline'}
-        title={t('quiz.title')}
-        status={couple ? t(`quiz.stages.${getQuizStage(couple, user.id)}`) : fallbackStatus}
-        onPress={() => openTab('quiz')}
+      <CoupleTile
+        feature="quiz"
+        icon="chatbubbles-outline"
+        getStatus={(couple) => t(`quiz.stages.${getQuizStage(couple, userId)}`)}
       />
       <FeatureTile
         tone="situations"

@@ -13,6 +13,7 @@ import { ruleDrafts } from '@/lib/stores/ruleDraftStore';
 import { DifferenceCard } from './DifferenceCard';
 import { useCoupleContext } from '../couple/CoupleContext';
 import { DraftNotices } from '../couple/DraftNotices';
+import { SeenOutcomeMarker } from '../couple/SeenOutcomeMarker';
 import { AnswerEditorContext } from '../rules/answers/AnswerEditorContext';
 import { useRuleDraftEditor } from '../rules/editor/useRuleDraftEditor';
 import { RuleCard } from '../rules/RuleCard';
@@ -87,6 +88,7 @@ export function ComparisonScreen({
   return (
     <AnswerEditorContext value={useRuleDraftEditor(draft)}>
       <Screen title={title} footer={footer}>
+        <SeenOutcomeMarker outcomeId={questionnaire.id} />
         <SpringEntrance>
           <StatusCard
             icon="git-merge-outline"

@@ -15,6 +15,7 @@ import { RuleBody } from '../rules/RuleBody';
 import { Card } from '../shared/Card';
 import { ChoiceGroup } from '../shared/ChoiceGroup';
 import { Caption, Text } from '../shared/Text';
+import { useGridCellClass } from '../shared/useGridCellClass';
 
 const SETTLEMENTS = ['own', 'partner', 'new'] as const;
 type Settlement = (typeof SETTLEMENTS)[number];
@@ -22,7 +23,7 @@ type Settlement = (typeof SETTLEMENTS)[number];
 function AnswerColumn({ name, item }: { name: string; item?: RuleItem }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="flex-1 gap-2 rounded-field bg-canvas/50 p-3">
+    <View className={`${useGridCellClass()} shrink gap-2 rounded-field bg-canvas/50 p-3`}>
       <Caption color="rules">{name}</Caption>
       {item ? <RuleBody item={item} /> : <Caption>{t('questionnaire.noAnswer')}</Caption>}
     </View>
@@ -57,7 +58,7 @@ export function DifferenceCard({
       <Text variant="strong" headingLevel={3}>
         {title}
       </Text>
-      <View className="-mx-2 flex-row gap-2">
+      <View className="-mx-2 flex-row flex-wrap gap-2">
         <AnswerColumn name={userName} item={ownItem} />
         <AnswerColumn name={partnerName} item={partnerItem} />
       </View>

@@ -1,8 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isUsersQuestionnaireTurn } from '@/domain/questionnaire/questionnaire';
-import { openInTab } from '@/lib/navigation';
 
 import { useCoupleContext } from '../couple/CoupleContext';
 import { NavigationCard } from '../shared/NavigationCard';
@@ -12,12 +12,11 @@ export function QuestionnaireEntryCard(): ReactNode {
   const { couple, userId } = useCoupleContext();
   return (
     <NavigationCard
-      tone="rules"
       icon="git-merge-outline"
       title={t('questionnaire.title')}
       description={t('questionnaire.tagline')}
       isUsersTurn={isUsersQuestionnaireTurn(couple.questionnaires, userId)}
-      onPress={() => openInTab('/rules/questionnaires')}
+      onPress={() => router.push('/rules/questionnaires')}
     />
   );
 }

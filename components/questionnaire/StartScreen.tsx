@@ -5,9 +5,9 @@ import type { Household } from '@/domain/rules/household';
 import type { Topic } from '@/domain/rules/topics';
 import { startQuestionnaire } from '@/lib/stores/questionnaireStore';
 
-import { useKnownHousehold } from './useKnownHousehold';
 import { useCoupleContext } from '../couple/CoupleContext';
 import { HouseholdFields } from '../rules/HouseholdFields';
+import { useKnownHousehold } from '../rules/useKnownHousehold';
 import { useRuleLabels } from '../rules/useRuleLabels';
 import { ActionButton } from '../shared/action/ActionButton';
 import { useAction } from '../shared/action/useAction';
@@ -15,19 +15,26 @@ import { useRequestId } from '../shared/action/useRequestId';
 import { Notice } from '../shared/Notice';
 import { Screen } from '../shared/screen/Screen';
 
-function StartButton({ topic, household }: { topic: Topic; household: Household }): ReactNode {
+function StartButton({ topic, household }: { topic: Topic; household?: Household }): ReactNode {
   const { t } = useTranslation();
   const coupleId = useCoupleContext().couple.id;
   const getRequestId = useRequestId();
-  const start = useAction(() =>
-    startQuestionnaire({
-      coupleId,
-      questionnaireId: getRequestId(JSON.stringify(household)),
-      topic,
-      household,
-    }),
+  const start = useAction(
+    () =>
+      household &&
+      startQuestionnaire({
+        coupleId,
+        questionnaireId: getRequestId(JSON.stringify(household)),
+        topic,
+        household,
+      }),
   );
-  return <ActionButton action={start} label={t('questionnaire.start')} />;
+  return (
+    <ActionButton
+      action={{ ...start, isAvailable: start.isAvailable && household !== undefined }}
+      label={t('questionnaire.start')}
+    />
+  );
 }
 
 export function StartScreen({ topic }: { topic: Topic }): ReactNode {
@@ -45,7 +52,7 @@ export function StartScreen({ topic }: { topic: Topic }): ReactNode {
       ) : (
         <>
           <HouseholdFields household={household ?? null} onChange={setHousehold} />
-          {household && <StartButton topic={topic} household={household} />}
+          <StartButton topic={topic} household={household} />
         </>
       )}
     </Screen>

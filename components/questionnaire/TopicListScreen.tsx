@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { getQuestionnaireStage } from '@/domain/questionnaire/questionnaire';
 import { TOPICS, type Topic } from '@/domain/rules/topics';
 
-import { useKnownHousehold } from './useKnownHousehold';
 import { useCoupleContext } from '../couple/CoupleContext';
+import { useKnownHousehold } from '../rules/useKnownHousehold';
 import { useRuleLabels } from '../rules/useRuleLabels';
 import type { IconName } from '../shared/Icon';
 import { NavigationCard } from '../shared/NavigationCard';

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasHistory } from '@/domain/couple/history';
 import { getQuizStage, type QuizStage } from '@/domain/quiz/stage';
 import { startQuizRound } from '@/lib/stores/quizStore';
 import { sendCommand } from '@/lib/stores/sendCommand';
@@ -87,11 +88,13 @@ export function QuizScreen(): ReactNode {
           <StartRoundButton />
         )}
       </StatusCard>
-      <NavigationCard
-        icon="time-outline"
-        title={t('quiz.pastRounds')}
-        onPress={() => router.push('/quiz/history')}
-      />
+      {hasHistory(couple, 'quiz') && (
+        <NavigationCard
+          icon="time-outline"
+          title={t('quiz.pastRounds')}
+          onPress={() => router.push('/quiz/history')}
+        />
+      )}
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { useQuizRound } from '@/lib/stores/quizStore';
 
 import { ChoiceOutcome } from './ChoiceOutcome';
 import { useCoupleContext } from '../couple/CoupleContext';
+import { SeenOutcomeMarker } from '../couple/SeenOutcomeMarker';
 import { Card } from '../shared/Card';
 import { Quote } from '../shared/Quote';
 import { FallbackScreen, Screen } from '../shared/screen/Screen';
@@ -103,6 +104,7 @@ export function ResultsScreen({ roundId }: { roundId: string }): ReactNode {
   }
   return (
     <Screen title={title} subtitle={formatDate(round.createdAt, language)}>
+      <SeenOutcomeMarker outcomeId={round.id} />
       <SpringEntrance>
         <Card className="flex-row">
           <Score name={userName} score={getScore(round, userId)} />

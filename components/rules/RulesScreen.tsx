@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { hasHistory } from '@/domain/couple/history';
+import type { RuleItem } from '@/domain/rules/item';
 import { useVersion } from '@/lib/stores/rulesStore';
 
 import { useCoupleContext } from '../couple/CoupleContext';
@@ -16,6 +18,11 @@ import { PendingProposalCard, RejectedProposalCard } from './review/ProposalCard
 import { RuleListScreen } from './RuleListScreen';
 import { VersionCard } from './VersionCard';
 import { ExportPdfButton } from '../agreement/ExportPdfButton';
+import { SeenOutcomeMarker } from '../couple/SeenOutcomeMarker';
+
+function openEditorAtRule({ topic, key }: RuleItem): void {
+  router.push({ pathname: '/rules/edit', params: { topic, ruleKey: key } });
+}
 
 export function RulesScreen(): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +33,9 @@ export function RulesScreen(): ReactNode {
 
   const version = state.value;
   const openEditor = (): void => router.push('/rules/edit');
-  const historyButton = (
+  // While a proposal is pending, its card is the next step.
+  const editorVariant = couple.pendingProposal ? 'secondary' : 'primary';
+  const historyButton = hasHistory(couple, 'rules') && (
     <Button
       variant="secondary"
       className="grow"
@@ -35,14 +44,19 @@ export function RulesScreen(): ReactNode {
     />
   );
   return (
-    <RuleListScreen {...screenProps} ruleSet={version}>
+    <RuleListScreen {...screenProps} ruleSet={version} onChangeRule={openEditorAtRule}>
       <View className="gap-3">
         <PendingProposalCard />
         <RejectedProposalCard />
         <DraftCard />
         {version ? (
           <VersionCard version={version}>
-            <Button label={t('rules.proposeChanges')} onPress={openEditor} />
+            <SeenOutcomeMarker outcomeId={version.id} />
+            <Button
+              variant={editorVariant}
+              label={t('rules.proposeChanges')}
+              onPress={openEditor}
+            />
             <View className="flex-row flex-wrap gap-3">
               {historyButton}
               <ExportPdfButton version={version} />
@@ -53,9 +67,11 @@ export function RulesScreen(): ReactNode {
           <StatusCard
             icon="document-text-outline"
             title={t('rules.empty')}
-            description={t('rules.emptyHelp')}
+            description={
+              couple.pendingProposal ? t('rules.firstPendingHelp') : t('rules.emptyHelp')
+            }
           >
-            <Button label={t('rules.createFirst')} onPress={openEditor} />
+            <Button variant={editorVariant} label={t('rules.createFirst')} onPress={openEditor} />
             {historyButton}
           </StatusCard>
         )}

@@ -8,5 +8,5 @@ export function useGridCellClass(): string {
   // A browser reports no font scale, but its rem grows with the text.
   return fontScale > MAX_TWO_COLUMN_FONT_SCALE
     ? 'basis-full'
-    : 'grow basis-2/5 web:basis-[max(40%,7.5rem)]';
+    : 'grow basis-2/5 web:basis-[max(40%,7rem)]';
 }

@@ -5,6 +5,7 @@ import type { Couple } from '@/domain/couple/couple';
 import { useCollectionSync } from '@/lib/stores/core/useCollection';
 import { useCouple, useCoupleListener } from '@/lib/stores/coupleStore';
 import { useIncomingInvitesListener } from '@/lib/stores/invitesStore';
+import { useSeenOutcomesBaseline } from '@/lib/stores/outcomesStore';
 import { usePersonalityListener } from '@/lib/stores/personalityStore';
 import { questionnaires } from '@/lib/stores/questionnaireStore';
 import { quizRounds } from '@/lib/stores/quizStore';
@@ -26,6 +27,7 @@ function HistorySync({ couple }: { couple: Couple }): ReactNode {
   useCollectionSync(quizRounds, couple);
   useCollectionSync(questionnaires, couple);
   useObsoleteDraftCleanup(couple);
+  useSeenOutcomesBaseline(couple);
   return areProposalsCurrent && <ActiveVersionSync couple={couple} />;
 }
 

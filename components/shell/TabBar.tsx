@@ -62,7 +62,14 @@ function TabButton({ tab, isSelected, isUsersTurn, onPress }: TabButtonProps): R
           <View className="absolute -right-1 -top-0.5 h-3 w-3 rounded-full border-2 border-surface bg-thread" />
         )}
       </View>
-      <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+      <Text
+        variant="tab"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="web:text-[length:min(0.6875rem,13px,3.5vw)] web:leading-snug"
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      >
         {title}
       </Text>
     </Pressable>

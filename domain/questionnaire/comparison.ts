@@ -1,5 +1,6 @@
 import type { Questionnaire } from './questionnaire';
 import { indexByKey, type RuleItem } from '../rules/item';
+import { findExampleTranslation } from '../rules/translation';
 import { normalizeInput } from '../shared/text';
 
 export interface AnswerDifference {
@@ -17,12 +18,19 @@ export interface ResponseComparison {
 }
 
 /** A note can qualify a choice, so differing notes are a difference to talk over. */
-function isMatch(first: RuleItem, second: RuleItem): boolean {
+function isSameChoiceAndText(first: RuleItem, second: RuleItem): boolean {
   return (
     first.optionId === second.optionId &&
     first.memberId === second.memberId &&
     normalizeInput(first.body) === normalizeInput(second.body)
   );
+}
+
+/** Undefined if the answers differ. The same example in two languages matches, with both wordings. */
+function findMatch(ownItem: RuleItem, partnerItem: RuleItem): RuleItem | undefined {
+  if (isSameChoiceAndText(ownItem, partnerItem)) return ownItem;
+  const translation = findExampleTranslation(ownItem);
+  return translation?.body === partnerItem.body ? { ...ownItem, translation } : undefined;
 }
 
 export function compareResponses(
@@ -37,10 +45,11 @@ export function compareResponses(
   for (const questionId of questionIds) {
     const ownItem = ownItems.get(questionId);
     const partnerItem = partnerItems.get(questionId);
+    const match = ownItem && partnerItem && findMatch(ownItem, partnerItem);
     if (!ownItem && !partnerItem) {
       comparison.skippedQuestionIds.push(questionId);
-    } else if (ownItem && partnerItem && isMatch(ownItem, partnerItem)) {
-      comparison.matches.push(ownItem);
+    } else if (match) {
+      comparison.matches.push(match);
     } else {
       comparison.differences.push({ questionId, ownItem, partnerItem });
     }

@@ -22,7 +22,10 @@ function countCommonPrefix(first: readonly string[], second: readonly string[]):
 }
 
 function appendSegment(segments: TextSegment[], tokens: string[], isChanged: boolean): void {
-  if (tokens.length > 0) segments.push({ text: tokens.join(''), isChanged });
+  const text = tokens.join('');
+  const lastSegment = segments.at(-1);
+  if (lastSegment?.isChanged === isChanged) lastSegment.text += text;
+  else if (text !== '') segments.push({ text, isChanged });
 }
 
 /** Marks everything between the common prefix and the common suffix. */
@@ -51,9 +54,12 @@ export function diffText(beforeText: string, afterText: string): TextDiff {
   }
   const before: TextSegment[] = [];
   const after: TextSegment[] = [];
-  for (const { value, added, removed } of edits) {
-    if (!added) appendSegment(before, value, removed);
-    if (!removed) appendSegment(after, value, added);
+  for (const [index, { value, added, removed }] of edits.entries()) {
+    // A space that both texts share would otherwise cut a rewritten phrase into single words.
+    const isSpaceBetweenEdits = index > 0 && index < edits.length - 1 && value.join('') === ' ';
+    const isChanged = added || removed || isSpaceBetweenEdits;
+    if (!added) appendSegment(before, value, isChanged);
+    if (!removed) appendSegment(after, value, isChanged);
   }
   return { before, after };
 }

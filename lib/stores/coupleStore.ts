@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { getCoupleIds } from '@/domain/account/user';
 import { coupleSchema, type Couple } from '@/domain/couple/couple';
@@ -35,6 +36,15 @@ export function useCouple(coupleId: string | null): Couple | null {
 export function useActiveCouple(): Couple | null {
   const couple = useCouple(useUser().coupleId);
   return couple?.status === 'active' ? couple : null;
+}
+
+/** Most recent first, without those that have not reached this device yet. */
+export function usePastCouples(): Couple[] {
+  const { pastCoupleIds } = useUser();
+  return useStore(
+    couples.entries,
+    useShallow((entries) => pastCoupleIds.flatMap((id) => entries[id]?.value ?? [])),
+  );
 }
 
 /** Divides a collection's storage budget among the user's active and past couples. */

@@ -36,7 +36,7 @@ export const account = {
   verify: 'Confirm your address to see invitations',
   verifyHelp: 'Open the link that we sent to {{email}}. This screen will update by itself.',
   resend: 'Resend',
-  mailSent: 'Mail sent',
+  mailSent: 'E-mail sent',
   correctEmail: 'Correct my address',
   correctedEmail: 'New e-mail address',
   sendConfirmation: 'Send confirmation link',
@@ -50,9 +50,10 @@ export const account = {
   deleteHelp: "This can't be undone. You may want a copy of your data first.",
   deletedDataLabel: 'What is deleted',
   deletedData:
-    'Your profile, advice requests, personality result, invites, quiz questions and answers, and what you answered apart. Your link ends too.',
+    'Your profile, advice requests, personality result, invites, quiz questions and answers, and what you answered apart. Any partner link ends too.',
   keptDataLabel: 'What stays',
-  keptData: 'Your partner keeps your shared rule history, where you appear as “Former member”.',
+  keptData:
+    'A current or former partner keeps your shared rule history, where you appear as “Former member”.',
   deletePasswordHint: "Enter it to confirm that it's you.",
   deleteForever: 'Delete my account',
   deleted: 'Your account has been deleted',

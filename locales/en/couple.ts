@@ -1,9 +1,11 @@
 export const couple = {
   names: '{{userName}} & {{partnerName}}',
+  ownName: '{{name}} (you)',
   linkedSince: 'Linked since {{date}}',
   formerMember: 'Former member',
   locked: 'This takes two',
   pastLinks: 'Past links',
+  linkEnded: 'Your link ended on {{date}}. Any rules and quiz results are still yours to read.',
   unlinkedOn: 'Unlinked on {{date}}',
   unlink: 'Unlink partner',
   unlinkTitle: 'Unlink from {{name}}?',

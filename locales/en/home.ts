@@ -6,6 +6,8 @@ export const home = {
     evening: 'Good evening, {{name}}',
   },
   locked: 'Link to unlock',
+  historyOnly: 'Read your history',
+  noRules: 'No rules yet',
   situationsHint: 'Dates, gifts and making up',
   personalityHint: 'Your five traits, side by side',
 };

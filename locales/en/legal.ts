@@ -75,8 +75,8 @@ export const legal = {
         body: 'An invite appears inside the app, not by e-mail. Your partner must sign in with exactly the address that you invited, and confirm it. After 7 days, send a new one.',
       },
       mail: {
-        heading: "The confirmation mail hasn't come",
-        body: 'Check your spam folder. On Home you can resend the mail or correct your address.',
+        heading: "The confirmation e-mail hasn't arrived",
+        body: 'Check your spam folder. On Home you can resend it or correct your address.',
       },
       phone: {
         heading: "I'm changing phones",

@@ -1,5 +1,6 @@
 export const questionnaire = {
   title: 'Answer apart',
+  titleWithTopic: 'Answer apart: {{topic}}',
   tagline: 'Answer privately, then compare.',
   help: "You each answer a topic's questions on your own. Once you're both done, you see each other's answers side by side.",
   stages: {

@@ -25,6 +25,7 @@ export const quiz = {
   start: 'Start new round',
   openWriter: 'Start writing',
   openAnswers: 'Start guessing',
+  resultsReady: 'Your quiz results are in',
   seeResults: 'See results',
   shareMessage: "It's your turn in our Koyubi quiz.",
   cancel: 'Cancel this round',
@@ -32,7 +33,7 @@ export const quiz = {
   cancelHelp: 'Its questions and answers are deleted. You can start a new round right away.',
   confirmCancel: 'Cancel round',
   writerHelp:
-    'Write the true answer and a decoy or three, and tap the circle beside the true one. {{name}} sees them shuffled.',
+    'Write the true answer and one to three wrong ones, and tap the circle beside the true one. {{name}} sees them shuffled.',
   questionNumber: 'Question {{number}} of 5',
   choice: 'Choice {{number}}',
   markCorrect: 'Choice {{number}} is correct',

@@ -5,8 +5,10 @@ export const rules = {
   empty: 'No rules yet',
   emptyHelp:
     'One of you answers a few questions and the other approves. You can start with a single rule.',
+  firstPendingHelp: 'Your first rules appear here once the proposal is approved.',
   createFirst: 'Create our first rules',
   proposeChanges: 'Propose changes',
+  changeRule: 'Change “{{title}}”',
   version: 'Version {{number}}',
   versionWithCount_one: 'Version {{number}} · {{count}} rule',
   versionWithCount_other: 'Version {{number}} · {{count}} rules',
@@ -64,7 +66,7 @@ export const rules = {
     removeRule: 'Remove rule',
     removeTitle: 'Remove this rule?',
     removeHelp:
-      "It leaves your draft. A rule that you've already agreed on stays in effect until your partner approves.",
+      "This removes it from your draft. A rule that you've already agreed on stays in effect until your partner approves.",
     confirmRemove: 'Remove from draft',
     addTranslation: 'Add {{language}} wording',
     translatedTitle: 'Title in {{language}}',
@@ -89,7 +91,7 @@ export const rules = {
     problems: {
       proposalPending: '$t(failures.proposalPending)',
       invalidAnswer: 'One rule needs a fix before you can submit.',
-      requiredUnanswered: 'Each question in this topic needs an answer or a skip.',
+      requiredUnanswered: 'Each question in “{{topic}}” needs an answer or a skip.',
       noItems: '$t(failures.noItems)',
       tooManyItems: 'A proposal can hold up to {{max}} rules. Remove one to make room.',
       noChanges: '$t(failures.noChanges)',

@@ -35,7 +35,7 @@ export const account: Messages['account'] = {
   },
   saveProfile: 'プロフィールを保存',
   profileSaved: 'プロフィールを保存しました',
-  verify: '招待を見るには、メールアドレスの確認が必要です',
+  verify: '連携の前に、メールアドレスを確認しましょう',
   verifyHelp: '{{email}} に届いたリンクを開いてください。この画面は自動で切り替わります。',
   resend: 'メールを再送する',
   mailSent: 'メールを送信しました',

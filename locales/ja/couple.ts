@@ -2,10 +2,13 @@ import type { Messages } from '../en';
 
 export const couple: Messages['couple'] = {
   names: '{{userName}} と {{partnerName}}',
+  ownName: '{{name}}（あなた）',
   linkedSince: '{{date}}から連携中',
   formerMember: '退会したメンバー',
   locked: 'ふたりで使う機能です',
   pastLinks: '過去の連携',
+  linkEnded:
+    '{{date}}に連携が解除されました。これまでのルールやクイズの結果は、引き続き見られます。',
   unlinkedOn: '{{date}}に連携を解除',
   unlink: '連携を解除',
   unlinkTitle: '{{name}}さんとの連携を解除しますか？',

@@ -24,7 +24,7 @@ export const failures: Messages['failures'] = {
   emailUnverified: '先にメールアドレスを確認してください。',
   selfInvite: 'ご自身のアドレスです。パートナーのアドレスを入力してください。',
   alreadyLinked: 'すでにパートナーと連携しています。',
-  invitePending: '送信中の招待があります。取り消すと、新しい招待を送れます。',
+  invitePending: '返事待ちの招待があります。取り消すと、新しい招待を送れます。',
   inviteLimit: '今日の招待は上限の10件に達しました。{{resetTime}}から、また送れます。',
   inviteUnavailable: 'この招待は無効になりました。もう一度招待してもらってください。',
   inviteExpired: 'この招待は期限が切れています。もう一度招待してもらってください。',

@@ -2,6 +2,7 @@ import type { Messages } from '../en';
 
 export const questionnaire: Messages['questionnaire'] = {
   title: '別々に答える',
+  titleWithTopic: '別々に答える：{{topic}}',
   tagline: '答えてから、見せ合います。',
   help: '同じテーマの質問に、それぞれひとりで答えます。ふたりとも答え終わると、お互いの回答が並んで表示されます。',
   stages: {

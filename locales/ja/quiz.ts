@@ -26,6 +26,7 @@ export const quiz: Messages['quiz'] = {
   start: '新しいクイズを始める',
   openWriter: '問題を作る',
   openAnswers: '回答する',
+  resultsReady: 'クイズの結果が出ました',
   seeResults: '結果を見る',
   shareMessage: '「こゆび」のクイズ、あなたの番だよ。',
   cancel: 'このクイズを中止',

@@ -6,8 +6,10 @@ export const rules: Messages['rules'] = {
   historyWith: '{{name}}とのルール',
   empty: 'ルールはまだありません',
   emptyHelp: 'ひとりが質問に答え、もうひとりが承認します。ひとつのルールからでも始められます。',
+  firstPendingHelp: '提案が承認されると、最初のルールがここに表示されます。',
   createFirst: '最初のルールを作る',
   proposeChanges: '変更を提案する',
+  changeRule: '「{{title}}」を変更する',
   version: '第{{number}}版',
   versionWithCount_one: '第{{number}}版・{{count}}項目',
   versionWithCount_other: '第{{number}}版・{{count}}項目',
@@ -19,7 +21,7 @@ export const rules: Messages['rules'] = {
   coupleKinds: {
     married: '結婚している',
     engaged: '結婚する予定',
-    unmarried: '結婚していない',
+    unmarried: 'パートナー（事実婚・同棲など）',
   },
   childrenQuestion: '子どもがいる、または予定がある',
   householdHelp:
@@ -90,7 +92,7 @@ export const rules: Messages['rules'] = {
     problems: {
       proposalPending: '$t(failures.proposalPending)',
       invalidAnswer: '修正が必要なルールがあります。',
-      requiredUnanswered: 'このテーマの質問には、回答かスキップが必要です。',
+      requiredUnanswered: '「{{topic}}」の質問には、回答かスキップが必要です。',
       noItems: '$t(failures.noItems)',
       tooManyItems: 'ルールは{{max}}項目までです。追加するには、ほかのルールを削除してください。',
       noChanges: '$t(failures.noChanges)',

@@ -128,6 +128,13 @@ test.describe('faults', { tag: '@faults' }, () => {
       await expect(getButton(page, /^Pending/)).toBeVisible();
     });
 
+    test('a server error is not blamed on the connection', async () => {
+      await adminDatabase.doc(`users/${couple.invitee.id}`).update({ gender: 'unreadable' });
+      await openTab(page, 'Settings');
+      await pressButtons(page, 'Unlink partner', 'Unlink');
+      await expect(page.getByRole('alert')).toContainText("That didn't work");
+    });
+
     test('an up-to-date device reads three documents to show Home', async () => {
       await takePersonalityTest(couple.inviter, Array(10).fill(3));
       await openTab(page, 'Home');

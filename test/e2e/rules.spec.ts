@@ -115,20 +115,27 @@ test.describe('a refused approval', () => {
   });
 });
 
-test('changing one rule takes six taps from the Rules tab', async ({ openApp }) => {
+test('changing one rule takes four taps from the Rules tab', async ({ openApp }) => {
   const couple = await createCouple();
   await agreeOnVersion(couple, {
-    items: [createTemplateAnswer('dishes', { optionId: 'together' })],
+    items: [createTemplateAnswer('shopping', { optionId: 'together' })],
   });
   const page = await openApp(couple.inviter, { path: '/rules' });
 
-  await pressButtons(page, 'Propose changes');
-  await getRadio(page, /^Housework/).click();
-  await pressButtons(page, /^Dishes/);
-  await getRadio(getGroup(page, 'Dishes'), 'Ken').click();
+  await pressButtons(page, 'Change “Shopping”');
+  const choice = getRadio(getGroup(page, 'Shopping'), 'Ken');
+  await expect(choice).toBeInViewport();
+  await choice.click();
   await pressButtons(page, 'Submit to partner', 'Send proposal');
 
   await expect(getButton(page, 'Waiting for Ken to review')).toBeVisible();
+});
+
+test('a new custom rule starts with its title focused', async ({ openApp }) => {
+  const page = await openApp((await createCouple()).inviter);
+  await startFirstDraft(page);
+  await pressButtons(page, 'Add custom rule');
+  await expect(getField(page, 'Title')).toBeFocused();
 });
 
 test('submitting scrolls to the first unanswered required question', async ({ openApp }) => {

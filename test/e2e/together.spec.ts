@@ -39,7 +39,7 @@ test.describe('agreeing together', { tag: '@together' }, () => {
     await pressButtons(hana, "I'm done", 'Submit answers');
     await expect(getHeading(hana, 'Waiting for partner')).toBeVisible();
 
-    await pressButtons(ken, /Answer apart/, /Money & property/);
+    await pressButtons(ken, /Answer apart: Money & property/);
     await selectChoices(ken, 'Separate accounts only', 'In proportion to income', 'Once a year');
     expect(await getReceivedText(ken)).not.toContain('A secret boat');
     await pressButtons(ken, "I'm done", 'Submit answers');
@@ -74,6 +74,8 @@ test.describe('agreeing together', { tag: '@together' }, () => {
     await pressButtons(ken, /Review Hana's proposal/, 'Suggest changes');
     await changeAnswer(ken, 'Living costs', 'In proportion to income');
     await pressButtons(ken, 'Submit to partner');
+    await selectChoices(ken, 'The original proposal');
+    await expect(getText(ken.getByRole('dialog'), '0 added · 1 changed')).toBeVisible();
     await getField(ken, 'Message (optional)').fill('This feels fairer.');
     await pressButtons(ken, 'Send proposal');
 

@@ -60,3 +60,9 @@ test('Settings switches the language', async () => {
   await pressControl('日本語', 'radio');
   expect(screen.getByRole('heading', { name: '設定' })).toBeOnTheScreen();
 });
+
+test('the language can be switched before sign-in', async () => {
+  await launchSignedOut();
+  await pressControl('日本語');
+  expect(screen.getByRole('button', { name: 'ログイン' })).toBeOnTheScreen();
+});

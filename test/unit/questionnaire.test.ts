@@ -1,5 +1,6 @@
 import { createTemplateAnswer } from '@/dev/seed/rules';
 import { compareResponses } from '@/domain/questionnaire/comparison';
+import { findQuestion } from '@/domain/rules/bank';
 
 function classifyAnswers(ownFields, partnerFields) {
   const toItems = (fields) => (fields ? [createTemplateAnswer('meals', fields)] : []);
@@ -32,4 +33,16 @@ test.each([
   ['two skips', null, null, 'skippedQuestionIds'],
 ])('classifies %s', (_description, ownFields, partnerFields, expected) => {
   expect(classifyAnswers(ownFields, partnerFields)).toEqual([expected]);
+});
+
+test('the same example in two languages is a match with both wordings', () => {
+  const { example } = findQuestion('pets');
+  const responses = {
+    own: [createTemplateAnswer('pets', { body: example.en })],
+    partner: [createTemplateAnswer('pets', { body: example.ja })],
+  };
+  const { matches } = compareResponses({ questionIds: ['pets'], responses }, 'own', 'partner');
+  expect(matches).toMatchObject([
+    { body: example.en, translation: { language: 'ja', body: example.ja } },
+  ]);
 });

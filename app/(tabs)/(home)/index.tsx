@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { CoupleContext, useCoupleView } from '@/components/couple/CoupleContext';
 import { SoloCard } from '@/components/couple/SoloCard';
+import { UnlinkedNotice } from '@/components/couple/UnlinkedNotice';
 import { CoupleCards } from '@/components/home/CoupleCards';
 import { FeatureTiles } from '@/components/home/FeatureTiles';
 import { UnavailableCard } from '@/components/shared/LoadBoundary';
@@ -23,7 +24,14 @@ function LinkStatus(): ReactNode {
   const { coupleId } = useUser();
   const coupleView = useCoupleView(useActiveCouple());
   const unavailable = useUnavailable();
-  if (!coupleId) return <SoloCard />;
+  if (!coupleId) {
+    return (
+      <>
+        <UnlinkedNotice />
+        <SoloCard />
+      </>
+    );
+  }
   if (!coupleView) return <UnavailableCard state={unavailable} />;
   return (
     <CoupleContext value={coupleView}>

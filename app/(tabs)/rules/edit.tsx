@@ -6,11 +6,11 @@ import { EditorScreen } from '@/components/featureScreens';
 import { topicSchema } from '@/domain/rules/topics';
 
 export default function RuleEditorRoute(): ReactNode {
-  const { topic } = useLocalSearchParams<{ topic: string }>();
+  const { topic, ruleKey } = useLocalSearchParams<{ topic?: string; ruleKey?: string }>();
   const initialTopic = topicSchema.catch('money').parse(topic);
   return (
     <CoupleGate feature="rules">
-      <EditorScreen initialTopic={initialTopic} />
+      <EditorScreen initialTopic={initialTopic} initialRuleKey={ruleKey} />
     </CoupleGate>
   );
 }

@@ -19,6 +19,8 @@ interface AnswerCardFrameProps {
   isAnswered: boolean;
   isExpanded: boolean;
   onToggle: () => void;
+  /** A target card scrolls into view. */
+  isTarget: boolean;
   /** Each new problem scrolls the card into view. */
   problem?: DraftProblem;
   children: ReactNode;
@@ -30,6 +32,7 @@ export function AnswerCardFrame({
   isAnswered,
   isExpanded,
   onToggle,
+  isTarget,
   problem,
   children,
 }: AnswerCardFrameProps): ReactNode {
@@ -37,8 +40,8 @@ export function AnswerCardFrame({
   const { revealView } = useScrollControls();
 
   useEffect(() => {
-    if (problem) revealView(containerRef.current);
-  }, [problem, revealView]);
+    if (isTarget || problem) revealView(containerRef.current);
+  }, [isTarget, problem, revealView]);
 
   return (
     <View ref={containerRef} collapsable={false} className={isExpanded ? '' : OFFSCREEN_SKIP_CLASS}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getMaxLength, validateAnswer } from '@/domain/rules/answerValidation';
 import type { RuleAnswer, Translation } from '@/domain/rules/item';
-import { detectLanguage, getOtherLanguage } from '@/domain/shared/language';
+import { createTranslation } from '@/domain/rules/translation';
 
 import { AnswerTextField } from './AnswerTextField';
 import { Button } from '../../shared/Button';
@@ -11,6 +11,7 @@ import { Button } from '../../shared/Button';
 interface AnswerFieldsProps {
   answer: RuleAnswer;
   bodyLabel: string;
+  focusesTitle?: boolean;
   showsAllIssues: boolean;
   onChange: (answer: RuleAnswer) => void;
 }
@@ -19,6 +20,7 @@ interface AnswerFieldsProps {
 export function AnswerFields({
   answer,
   bodyLabel,
+  focusesTitle,
   showsAllIssues,
   onChange,
 }: AnswerFieldsProps): ReactNode {
@@ -32,11 +34,7 @@ export function AnswerFields({
     multiline: true,
   };
 
-  const translation = answer.translation ?? {
-    language: getOtherLanguage(detectLanguage(answer.body)),
-    title: '',
-    body: '',
-  };
+  const translation = answer.translation ?? createTranslation(answer);
   const language = t(`common.languages.${translation.language}`);
   const changeTranslation = (changes: Partial<Translation>): void =>
     onChange({ ...answer, translation: { ...translation, ...changes } });
@@ -47,6 +45,7 @@ export function AnswerFields({
         <AnswerTextField
           {...titleProps}
           label={t('rules.editor.ruleTitle')}
+          autoFocus={focusesTitle}
           text={answer.title}
           issue={issues.title}
           onChangeText={(title) => onChange({ ...answer, title })}

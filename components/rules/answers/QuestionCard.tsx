@@ -33,11 +33,12 @@ export function QuestionInput({ question, problem }: QuestionProps): ReactNode {
   );
 }
 
-/** Opens expanded only if the question still needs an answer. */
+/** Opens expanded if it is the target or still needs an answer. */
 export const QuestionCard = memo(function QuestionCard({
   question,
   problem,
-}: QuestionProps): ReactNode {
+  isTarget = false,
+}: QuestionProps & { isTarget?: boolean }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { getRuleTexts } = useRuleLabels();
@@ -47,7 +48,7 @@ export const QuestionCard = memo(function QuestionCard({
     skippedQuestionIds.includes(question.id),
   );
   const isAnswered = item !== undefined && !isBlankAnswer(item);
-  const [isExpanded, setIsExpanded] = useState(!isAnswered);
+  const [isExpanded, setIsExpanded] = useState(isTarget || !isAnswered);
   if (problem && !isExpanded) setIsExpanded(true);
   // Reopening the card undoes a skip that was tapped by mistake.
   const answerBeforeSkip = useRef<RuleItem>(undefined);
@@ -72,6 +73,7 @@ export const QuestionCard = memo(function QuestionCard({
       isAnswered={isAnswered}
       isExpanded={isExpanded && !isSkipped}
       onToggle={toggleCard}
+      isTarget={isTarget}
       problem={problem}
     >
       <Text variant="heading">{question.prompt[language]}</Text>

@@ -16,9 +16,11 @@ import { useRuleLabels } from '../useRuleLabels';
 /** Also shows, read-only, the answer to a question that this version of the app does not know. */
 export const CustomRuleCard = memo(function CustomRuleCard({
   itemKey,
+  isTarget,
   problem,
 }: {
   itemKey: string;
+  isTarget: boolean;
   problem?: DraftProblem;
 }): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +28,7 @@ export const CustomRuleCard = memo(function CustomRuleCard({
   const editor = useAnswerEditor();
   const [item, saveAnswer] = useAnswer(itemKey);
   const isAnswered = item !== undefined && isValidAnswer(item);
-  const [isExpanded, setIsExpanded] = useState(!isAnswered);
+  const [isExpanded, setIsExpanded] = useState(isTarget || !isAnswered);
   if (problem && !isExpanded) setIsExpanded(true);
   if (!item) return null;
 
@@ -44,12 +46,14 @@ export const CustomRuleCard = memo(function CustomRuleCard({
       isAnswered={isAnswered}
       isExpanded={isExpanded}
       onToggle={() => setIsExpanded(!isExpanded)}
+      isTarget={isTarget}
       problem={problem}
     >
       {item.source === 'custom' ? (
         <AnswerFields
           answer={item}
           bodyLabel={t('rules.editor.ruleBody')}
+          focusesTitle={isTarget && isBlankAnswer(item)}
           showsAllIssues={problem !== undefined}
           onChange={saveAnswer}
         />

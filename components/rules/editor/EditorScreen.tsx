@@ -24,17 +24,22 @@ import { SubmitFooter } from './SubmitFooter';
 import { TopicQuestions } from './TopicQuestions';
 import { TopicTabs } from './TopicTabs';
 
+interface EditorScreenProps {
+  initialTopic: Topic;
+  /** The rule at which the editor opens. */
+  initialRuleKey?: string;
+}
+
 function DraftEditor({
   draft,
   initialTopic,
-}: {
-  draft: DraftHandle<RuleDraft>;
-  initialTopic: Topic;
-}): ReactNode {
+  initialRuleKey,
+}: EditorScreenProps & { draft: DraftHandle<RuleDraft> }): ReactNode {
   const { t } = useTranslation();
   const { couple } = useCoupleContext();
   const { getTopicLabel, getHouseholdLabel } = useRuleLabels();
   const [topic, setTopic] = useState(initialTopic);
+  const [targetKey, setTargetKey] = useState(initialRuleKey);
   const [problem, setProblem] = useState<DraftProblem | null>(null);
   const isCounterProposal = useDraftSelector(
     draft,
@@ -51,6 +56,7 @@ function DraftEditor({
 
   function selectTopic(newTopic: Topic): void {
     setProblem(null);
+    setTargetKey(undefined);
     setTopic(newTopic);
   }
 
@@ -77,7 +83,13 @@ function DraftEditor({
             }
           />
         </Disclosure>
-        <TopicQuestions draft={draft} topic={topic} problem={problem} />
+        <TopicQuestions
+          draft={draft}
+          topic={topic}
+          problem={problem}
+          targetKey={targetKey}
+          onRuleAdded={setTargetKey}
+        />
         {!problem && (
           <SkipTopicButton
             draft={draft}
@@ -107,10 +119,6 @@ function DraftEditor({
   );
 }
 
-export function EditorScreen({ initialTopic }: { initialTopic: Topic }): ReactNode {
-  return (
-    <RuleDraftGate>
-      {(draft) => <DraftEditor draft={draft} initialTopic={initialTopic} />}
-    </RuleDraftGate>
-  );
+export function EditorScreen(props: EditorScreenProps): ReactNode {
+  return <RuleDraftGate>{(draft) => <DraftEditor draft={draft} {...props} />}</RuleDraftGate>;
 }

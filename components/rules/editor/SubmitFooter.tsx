@@ -15,6 +15,8 @@ import { useCoupleContext } from '../../couple/CoupleContext';
 import { DraftNotices } from '../../couple/DraftNotices';
 import { Button } from '../../shared/Button';
 import { Notice } from '../../shared/Notice';
+import { useAnswerEditor } from '../answers/AnswerEditorContext';
+import { useRuleLabels } from '../useRuleLabels';
 
 interface SubmitFooterProps {
   draft: DraftHandle<RuleDraft>;
@@ -26,6 +28,8 @@ interface SubmitFooterProps {
 export function SubmitFooter({ draft, problem, onProblem }: SubmitFooterProps): ReactNode {
   const { t } = useTranslation();
   const { couple } = useCoupleContext();
+  const { getTopicLabel } = useRuleLabels();
+  const { household } = useAnswerEditor();
   const canSubmit = useConnection() === 'online' && couple.status === 'active';
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const pendingProposalId = couple.pendingProposal?.id;
@@ -53,7 +57,10 @@ export function SubmitFooter({ draft, problem, onProblem }: SubmitFooterProps): 
       {problem && isProblemOpen && (
         <Notice
           kind="warning"
-          message={t(`rules.editor.problems.${problem.code}`, { max: MAX_RULE_COUNT })}
+          message={t(`rules.editor.problems.${problem.code}`, {
+            max: MAX_RULE_COUNT,
+            topic: problem.target && getTopicLabel(problem.target.topic, household),
+          })}
         >
           {problem.code === 'requiredUnanswered' && problem.target && (
             <SkipTopicButton draft={draft} topic={problem.target.topic} onSkip={reviewDraft} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { finalizeRuleSet, type RuleDraft } from '@/domain/rules/draft';
 import type { DraftHandle } from '@/lib/stores/core/draftHandle';
+import { createReady } from '@/lib/stores/core/loadable';
 import { submitRuleDraft } from '@/lib/stores/ruleDraftStore';
 
 import { useCoupleContext } from '../../couple/CoupleContext';
@@ -12,7 +13,7 @@ import { useValidatedForm } from '../../shared/form/useValidatedForm';
 import { Sheet, showToast } from '../../shared/overlays/overlayHost';
 import { Text } from '../../shared/Text';
 import { CommentField, commentFormSchema } from '../CommentField';
-import { RuleDiff } from '../diff/RuleDiff';
+import { ProposalDiff } from '../diff/ProposalDiff';
 
 interface SubmitSheetProps {
   draft: DraftHandle<RuleDraft>;
@@ -22,7 +23,7 @@ interface SubmitSheetProps {
 export function SubmitSheet({ draft, onClose }: SubmitSheetProps): ReactNode {
   const { t } = useTranslation();
   const { couple, partnerName: name } = useCoupleContext();
-  const [{ base, message }] = useState(draft.getDraft);
+  const [{ base, message, counterToId }] = useState(draft.getDraft);
   const [content] = useState(() => finalizeRuleSet(draft.getDraft()));
   const form = useValidatedForm({
     schema: commentFormSchema,
@@ -42,7 +43,12 @@ export function SubmitSheet({ draft, onClose }: SubmitSheetProps): ReactNode {
       footer={<ActionButton action={form} label={t('rules.editor.send')} />}
     >
       <Text color="muted">{t('rules.editor.summaryHelp', { name })}</Text>
-      <RuleDiff before={base} after={content} showsLegalNotes />
+      <ProposalDiff
+        proposed={content}
+        agreed={createReady(base)}
+        counterToId={counterToId}
+        showsLegalNotes
+      />
       <CommentField form={form} label={t('rules.editor.message')} />
     </Sheet>
   );

@@ -21,9 +21,13 @@ import { HouseworkMap } from '../HouseworkMap';
 import { useRuleLabels } from '../useRuleLabels';
 import { CustomRuleCard } from './CustomRuleCard';
 
-interface TopicProps {
+interface TopicQuestionsProps {
   draft: DraftHandle<RuleDraft>;
   topic: Topic;
+  problem: DraftProblem | null;
+  /** The key of the card to open and scroll to. */
+  targetKey?: string;
+  onRuleAdded: (key: string) => void;
 }
 
 function DraftHouseworkMap(): ReactNode {
@@ -35,7 +39,9 @@ export function TopicQuestions({
   draft,
   topic,
   problem,
-}: TopicProps & { problem: DraftProblem | null }): ReactNode {
+  targetKey,
+  onRuleAdded,
+}: TopicQuestionsProps): ReactNode {
   const { t } = useTranslation();
   const title = useRuleLabels().getTopicLabel(topic, useAnswerEditor().household);
   const questions = useDraftSelector(draft, (content) => getVisibleQuestions(content, topic));
@@ -47,18 +53,28 @@ export function TopicQuestions({
     problem?.target?.key === key ? problem : undefined;
 
   function addCustomRule(): void {
-    draft.update((content) =>
-      setAnswer(content, createBlankAnswer({ key: randomUUID(), topic, source: 'custom' })),
-    );
+    const answer = createBlankAnswer({ key: randomUUID(), topic, source: 'custom' });
+    draft.update((content) => setAnswer(content, answer));
+    onRuleAdded(answer.key);
   }
 
   return (
     <Section title={title}>
       {questions.map((question) => (
-        <QuestionCard key={question.id} question={question} problem={getProblem(question.id)} />
+        <QuestionCard
+          key={question.id}
+          question={question}
+          isTarget={question.id === targetKey}
+          problem={getProblem(question.id)}
+        />
       ))}
       {customKeys.map((key) => (
-        <CustomRuleCard key={key} itemKey={key} problem={getProblem(key)} />
+        <CustomRuleCard
+          key={key}
+          itemKey={key}
+          isTarget={key === targetKey}
+          problem={getProblem(key)}
+        />
       ))}
       {isFull ? (
         <Notice message={t('rules.editor.problems.tooManyItems', { max: MAX_RULE_COUNT })} />

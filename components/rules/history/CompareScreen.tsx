@@ -9,6 +9,7 @@ import { useCoupleContext } from '../../couple/CoupleContext';
 import { LoadBoundary } from '../../shared/LoadBoundary';
 import { Screen } from '../../shared/screen/Screen';
 import { TextField } from '../../shared/TextField';
+import { useGridCellClass } from '../../shared/useGridCellClass';
 import { VersionDiff } from '../diff/VersionDiff';
 
 interface VersionFieldProps {
@@ -28,7 +29,7 @@ function VersionField({ label, versionNo, onChange }: VersionFieldProps): ReactN
   }
 
   return (
-    <View className="flex-1">
+    <View className={useGridCellClass()}>
       <TextField
         label={label}
         inputMode="numeric"
@@ -52,7 +53,7 @@ export function CompareScreen(): ReactNode {
       title={t('rules.history.compare')}
       subtitle={t('rules.history.compareHelp', { max: activeVersionNo })}
     >
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <VersionField
           label={t('rules.history.fromVersion')}
           versionNo={beforeNo}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RuleProposal } from '@/domain/rules/proposal';
@@ -7,25 +7,17 @@ import { useProposal, useVersion } from '@/lib/stores/rulesStore';
 import { ProposalStatusCard } from './ProposalStatusCard';
 import { ReviewerActions } from './ReviewerActions';
 import { useCoupleContext } from '../../couple/CoupleContext';
-import { ChoiceGroup } from '../../shared/ChoiceGroup';
-import { LoadBoundary } from '../../shared/LoadBoundary';
+import { SeenOutcomeMarker } from '../../couple/SeenOutcomeMarker';
 import { FallbackScreen, Screen } from '../../shared/screen/Screen';
-import { RuleDiff } from '../diff/RuleDiff';
-
-const BASELINES = ['agreed', 'original'] as const;
+import { ProposalDiff } from '../diff/ProposalDiff';
 
 function ProposalReview({ proposal }: { proposal: RuleProposal }): ReactNode {
   const { t } = useTranslation();
   const { couple, userId } = useCoupleContext();
   const isPending = proposal.status === 'pending';
-  const [baseline, setBaseline] = useState<(typeof BASELINES)[number]>('agreed');
-  const baselines = {
-    agreed: useVersion(couple.id, isPending ? couple.activeVersionNo : proposal.baseVersionNo),
-    original: useProposal(couple.id, proposal.counterToId),
-  };
+  const agreed = useVersion(couple.id, isPending ? couple.activeVersionNo : proposal.baseVersionNo);
   // Nobody may approve before the diff is on screen.
-  const canDecide =
-    isPending && proposal.reviewerId === userId && baselines.agreed.status === 'ready';
+  const canDecide = isPending && proposal.reviewerId === userId && agreed.status === 'ready';
 
   return (
     <Screen
@@ -34,20 +26,13 @@ function ProposalReview({ proposal }: { proposal: RuleProposal }): ReactNode {
       footer={canDecide && <ReviewerActions proposal={proposal} />}
     >
       <ProposalStatusCard proposal={proposal} />
-      {proposal.counterToId ? (
-        <ChoiceGroup
-          label={t('rules.review.compareWith')}
-          options={BASELINES.map((value) => ({
-            value,
-            label: t(`rules.review.baselines.${value}`),
-          }))}
-          value={baseline}
-          onChange={setBaseline}
-        />
-      ) : null}
-      <LoadBoundary state={baselines[baseline]}>
-        {(before) => <RuleDiff before={before} after={proposal} showsLegalNotes={isPending} />}
-      </LoadBoundary>
+      <ProposalDiff
+        proposed={proposal}
+        agreed={agreed}
+        counterToId={proposal.counterToId}
+        showsLegalNotes={isPending}
+      />
+      <SeenOutcomeMarker outcomeId={proposal.id} />
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ export interface ActionState {
 
 export interface Action<Arguments extends unknown[]> extends ActionState {
   run: (...actionArguments: Arguments) => void;
+  clearFailure: () => void;
 }
 
 export interface ActionOptions {
@@ -48,5 +49,5 @@ export function useAction<Arguments extends unknown[]>(
     setIsBusy(false);
   }
 
-  return { run: runAction, isBusy, isAvailable, failure };
+  return { run: runAction, clearFailure: () => setFailure(null), isBusy, isAvailable, failure };
 }

@@ -35,8 +35,13 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  function cancelDialog(): void {
+    action.clearFailure();
+    onClose();
+  }
+
   return (
-    <ModalFrame title={title} onClose={onClose}>
+    <ModalFrame title={title} onClose={cancelDialog}>
       <View
         className="w-full max-w-content flex-1 justify-center self-center p-4"
         style={{ marginTop: top, marginBottom: bottom }}
@@ -54,7 +59,7 @@ export function ConfirmDialog({
                 variant={isDestructive ? 'danger' : 'primary'}
                 label={confirmLabel}
               />
-              <Button variant="secondary" label={t('common.notNow')} onPress={onClose} />
+              <Button variant="secondary" label={t('common.notNow')} onPress={cancelDialog} />
             </View>
           </ScrollArea>
         </View>

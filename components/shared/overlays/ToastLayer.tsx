@@ -13,11 +13,12 @@ const TOAST_OPTIONS = {
 };
 
 export function ToastLayer(): ReactNode {
-  // Below the back button, which a toast must not cover.
-  const offset = useSafeAreaInsets().top + spacing.touch + spacing[4];
+  // Above the tab bar, and the footer button or ad that may stand on it.
+  const offset = useSafeAreaInsets().bottom + spacing.control * 2 + spacing[8];
   return (
     <Toaster
       theme="dark"
+      position="bottom-center"
       // On iOS the full-window overlay would take over VoiceOver until the toast goes.
       fullWindowOverlay={false}
       offset={offset}

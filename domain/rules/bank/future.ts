@@ -289,8 +289,8 @@ export const FUTURE_QUESTIONS: readonly RuleTemplateQuestion[] = [
     coupleKinds: ['unmarried'],
     title: { en: 'Wills and partnership certificate', ja: '遺言とパートナーシップ証明' },
     prompt: {
-      en: 'How will you protect each other without marriage?',
-      ja: '結婚という形をとらずに、お互いをどう守りますか？',
+      en: 'How will you protect each other if something happens?',
+      ja: 'もしものときに備えて、お互いをどう守りますか？',
     },
     rationale: {
       en: 'Unmarried partners usually do not inherit, and may not be treated as family.',

@@ -14,6 +14,7 @@ import {
   type CallableOptions,
   type CallableRequest,
 } from 'firebase-functions/https';
+import { error as logError } from 'firebase-functions/logger';
 
 /** The size limit of a Firestore document; no valid request is larger. */
 const MAX_REQUEST_BYTES = 1024 * 1024;
@@ -71,7 +72,9 @@ export function defineCallable<Name extends CallableName>(
         // The reason goes in `details` because the SDK reuses error codes for network failures.
         throw new HttpsError('failed-precondition', failure.message, { reason: failure.reason });
       }
-      throw failure;
+      logError('Callable failed', failure, { callable: name });
+      // Not the default "internal", which the app cannot tell from a network failure.
+      throw new HttpsError('unknown', `Callable ${name} failed`);
     }
   });
 }

@@ -1,4 +1,5 @@
 import { tourFaults } from './faults';
+import { tourLeaving } from './leaving';
 import { tourLivedInCouple } from './livedInCouple';
 import { tourNewCouple } from './newCouple';
 import { tourSignUp } from './signUp';
@@ -13,5 +14,6 @@ export const TOURS: Record<string, (tour: Tour) => Promise<void>> = {
   situations: tourSituations,
   'new couple': tourNewCouple,
   'lived-in couple': tourLivedInCouple,
+  leaving: tourLeaving,
   faults: tourFaults,
 };

@@ -1,8 +1,8 @@
-import { createCouple, fetchCouple, unlinkCouple } from '@/dev/seed/couples';
+import { createCouple, fetchCouple } from '@/dev/seed/couples';
 import { submitQuestions, WRONG_CHOICE } from '@/dev/seed/quiz';
 import { seedHistory } from '@/dev/seed/sampleData';
 
-import { getButton, getText, signIn } from '../device';
+import { getButton, signIn } from '../device';
 import { visitScreen, type Tour } from './tour';
 
 export async function tourLivedInCouple(tour: Tour): Promise<void> {
@@ -53,9 +53,4 @@ export async function tourLivedInCouple(tour: Tour): Promise<void> {
   await getButton(page, WRONG_CHOICE).click();
   await getButton(page, tour.messages.quiz.next).waitFor();
   await visitScreen(tour, 'quiz-verdict');
-
-  await unlinkCouple(couple);
-  await page.goto('/rules');
-  await getText(page, tour.messages.couple.pastLinks).waitFor();
-  await visitScreen(tour, 'rules-unlinked');
 }

@@ -5,7 +5,7 @@ import { visitScreen, type Tour } from './tour';
 
 export async function tourSituations(tour: Tour): Promise<void> {
   const { page } = tour;
-  const { situations, safety } = tour.messages;
+  const { common, situations, safety } = tour.messages;
   await page.goto('/');
   await signIn(page, (await createAccount(tour.people[0])).email, tour.messages);
   await visitScreen(tour, 'situations', '/situations');
@@ -13,6 +13,9 @@ export async function tourSituations(tour: Tour): Promise<void> {
   await visitScreen(tour, 'date-form', '/situations/date');
   await page.getByRole('radio').first().click();
   await getField(page, situations.fields.partnerAge).fill('30');
+  await getButton(page, common.back).click();
+  await visitScreen(tour, 'leave-dialog');
+  await getButton(page, common.notNow).click();
   await getButton(page, situations.submit).click();
   await getButton(page, situations.consent.agree).waitFor();
   await visitScreen(tour, 'consent');

@@ -20,6 +20,13 @@ export async function tourSoloScreens(tour: Tour): Promise<void> {
   await visitScreen(tour, 'link-waiting');
   await getButton(page, messages.invites.decline).click();
   await visitScreen(tour, 'decline-dialog');
+  await page.getByRole('checkbox').click();
+  await getButton(page, messages.invites.confirmDecline).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await visitScreen(tour, 'blocked', '/settings/blocked');
+  await getButton(page, messages.invites.unblock).click();
+  await getText(page, messages.invites.noneBlocked).waitFor();
+  await visitScreen(tour, 'none-blocked');
   const paths = [
     'rules',
     'quiz',
@@ -27,7 +34,7 @@ export async function tourSoloScreens(tour: Tour): Promise<void> {
     'personality/test',
     'situations/saved',
     'settings/profile',
-    'settings/blocked',
+
     'settings/delete-account',
   ];
   for (const path of paths) await visitScreen(tour, `solo-${path.replace('/', '-')}`, `/${path}`);

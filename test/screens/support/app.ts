@@ -70,7 +70,11 @@ export const VERSION = createProposal({
 
 /** Opens the app signed in as Hana. `collections` lists the couple's documents by collection name. */
 export async function launchApp(initialUrl, couple = null, collections = {}) {
-  database.set('users/hana', { ...USER, coupleId: couple?.id ?? null });
+  database.set('users/hana', {
+    ...USER,
+    coupleId: couple?.status === 'active' ? couple.id : null,
+    pastCoupleIds: couple?.status === 'unlinked' ? [couple.id] : [],
+  });
   database.set(`couples/${COUPLE_ID}`, couple);
   for (const [name, documents] of Object.entries(collections)) {
     for (const document of documents)

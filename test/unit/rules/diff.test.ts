@@ -69,6 +69,11 @@ test('the unmarked text is the same on both sides', () => {
 
 test.each([
   ['We save ¥30,000 every month.', 'We save ¥50,000 every week.', ['50,000', 'week']],
+  [
+    'We take turns with the dishes.',
+    'Ken is responsible for the dishes.',
+    ['Ken is responsible for'],
+  ],
   ['家計は毎月確認する。', '家計はノートで毎月確認する。', ['ノートで']],
   ['毎月3万円を貯蓄する。', '毎月5万円を貯蓄する。', ['5']],
 ])('from %j to %j, the marked words are %j', (before, after, expected) => {
