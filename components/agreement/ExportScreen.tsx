@@ -52,6 +52,12 @@ function ExportForm({
           label: t(`agreement.languageModes.${value}`),
         }))}
       />
+      <FormControl<AgreementOptions, boolean> form={form} name="includesSchedules">
+        {(value, setValue) => (
+          <Checkbox label={t('agreement.schedules')} isChecked={value} onChange={setValue} />
+        )}
+      </FormControl>
+      <Caption>{t('agreement.legalNameHint')}</Caption>
       {couple.memberIds.map((memberId, index) => (
         <FormTextField
           key={memberId}
@@ -62,12 +68,6 @@ function ExportForm({
           maxCharacters={LEGAL_NAME_MAX_LENGTH}
         />
       ))}
-      <Caption>{t('agreement.legalNameHint')}</Caption>
-      <FormControl<AgreementOptions, boolean> form={form} name="includesSchedules">
-        {(value, setValue) => (
-          <Checkbox label={t('agreement.schedules')} isChecked={value} onChange={setValue} />
-        )}
-      </FormControl>
       <ActionButton action={form} icon="print-outline" label={t('agreement.create')} />
     </>
   );

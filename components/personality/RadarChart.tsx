@@ -96,7 +96,7 @@ export function RadarChart({ series }: { series: ChartSeries[] }): ReactNode {
       <AxisLabel trait="openness" />
       <View className="flex-row items-center">
         <AxisLabel trait="stability" className="flex-1 pb-10 web:min-w-fit" />
-        <View className="aspect-square w-1/2">
+        <View className="aspect-square w-1/2 shrink">
           <Plot series={series} />
         </View>
         <AxisLabel trait="conscientiousness" className="flex-1 pb-10 web:min-w-fit" />

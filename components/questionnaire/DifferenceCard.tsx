@@ -23,7 +23,7 @@ type Settlement = (typeof SETTLEMENTS)[number];
 function AnswerColumn({ name, item }: { name: string; item?: RuleItem }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className={`${useGridCellClass()} shrink gap-2 rounded-field bg-canvas/50 p-3`}>
+    <View className={`${useGridCellClass()} gap-2 rounded-field bg-canvas/50 p-3`}>
       <Caption color="rules">{name}</Caption>
       {item ? <RuleBody item={item} /> : <Caption>{t('questionnaire.noAnswer')}</Caption>}
     </View>

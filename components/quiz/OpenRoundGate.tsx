@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import { getQuizStage } from '@/domain/quiz/stage';
 import { useQuizRound } from '@/lib/stores/quizStore';
 
 import { useCoupleContext } from '../couple/CoupleContext';
+import { Button } from '../shared/Button';
 import { FallbackScreen, Screen } from '../shared/screen/Screen';
 import { StatusCard } from '../shared/StatusCard';
 
@@ -32,7 +34,9 @@ export function OpenRoundGate({ stage, children }: OpenRoundGateProps): ReactNod
         icon="chatbubbles-outline"
         title={t(`quiz.stages.${currentStage}`)}
         description={t(`quiz.stageHelp.${currentStage}`, { name })}
-      />
+      >
+        <Button label={t('quiz.goToQuiz')} onPress={() => router.dismissTo('/quiz')} />
+      </StatusCard>
     </Screen>
   );
 }

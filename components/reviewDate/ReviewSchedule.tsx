@@ -12,6 +12,7 @@ import { useCoupleContext } from '../couple/CoupleContext';
 import { Checkbox } from '../shared/Checkbox';
 import { Notice } from '../shared/Notice';
 import { Caption } from '../shared/Text';
+import { useNow } from '../shared/useNow';
 
 function ReminderCheckbox(): ReactNode {
   const { t } = useTranslation();
@@ -37,11 +38,16 @@ function ReminderCheckbox(): ReactNode {
 export function ReviewSchedule(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const now = useNow();
   const nextReviewAt = getNextReviewAt(useCoupleContext().couple);
   if (nextReviewAt === null) return null;
   return (
     <>
-      <Caption>{t('reviewDate.next', { date: formatDate(nextReviewAt, language) })}</Caption>
+      <Caption>
+        {t(now < nextReviewAt ? 'reviewDate.next' : 'reviewDate.dueSince', {
+          date: formatDate(nextReviewAt, language),
+        })}
+      </Caption>
       {reminderScheduler && <ReminderCheckbox />}
     </>
   );

@@ -10,6 +10,7 @@ import { useRuleLabels } from './useRuleLabels';
 import { useCoupleContext } from '../couple/CoupleContext';
 import { Card } from '../shared/Card';
 import { Caption, Text } from '../shared/Text';
+import { useGridCellClass } from '../shared/useGridCellClass';
 
 interface TaskAreaProps {
   label: string;
@@ -45,6 +46,7 @@ function TaskArea({ label, color, tasks = [], className = '' }: TaskAreaProps): 
 export function HouseworkMap({ items }: { items: readonly RuleItem[] }): ReactNode {
   const { t } = useTranslation();
   const { userId, partnerId, userName, partnerName } = useCoupleContext();
+  const cellClass = useGridCellClass();
   if (!items.some(isHouseworkTask)) return null;
   const { tasksByMember, sharedTasks, otherTasks } = createHouseworkMap(items);
   return (
@@ -53,15 +55,15 @@ export function HouseworkMap({ items }: { items: readonly RuleItem[] }): ReactNo
         {t('rules.housework.title')}
       </Text>
       <View className="gap-2">
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <TaskArea
-            className="flex-1"
+            className={cellClass}
             label={userName}
             color="thread"
             tasks={tasksByMember[userId]}
           />
           <TaskArea
-            className="flex-1"
+            className={cellClass}
             label={partnerName}
             color="situations"
             tasks={tasksByMember[partnerId]}

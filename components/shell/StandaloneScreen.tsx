@@ -1,6 +1,6 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Backdrop } from '../shared/screen/Backdrop';
 
@@ -9,9 +9,9 @@ export function StandaloneScreen({ children }: { children: ReactNode }): ReactNo
   useEffect(() => hideSplashScreen(), []);
   return (
     <Backdrop>
-      <View role="main" className="flex-1 justify-center p-gutter">
+      <ScrollView role="main" contentContainerClassName="grow justify-center p-gutter">
         {children}
-      </View>
+      </ScrollView>
     </Backdrop>
   );
 }

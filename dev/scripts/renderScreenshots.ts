@@ -6,9 +6,8 @@ import { reportFailure } from '@/test/emulator/commands';
 import { runWithBackend } from '@/test/emulator/launcher';
 import { chromium, type Browser } from '@playwright/test';
 
-import { TEST_LOGINS } from '../logins';
-import { fetchCouple } from '../seed/couples';
-import { seedSampleData } from '../seed/sampleData';
+import { createCouple, fetchCouple } from '../seed/couples';
+import { seedHistory } from '../seed/sampleData';
 
 const FORMATS = [
   {
@@ -24,15 +23,42 @@ const FORMATS = [
   { directory: 'docs/screenshots', viewport: { width: 390, height: 844 }, deviceScaleFactor: 1 },
 ];
 
+const NAMES: Record<Language, [inviter: string, invitee: string]> = {
+  en: ['Hana', 'Ken'],
+  ja: ['花', '健太'],
+};
+
+interface Scenario {
+  language: Language;
+  email: string;
+  /** Keyed by the screenshot's name. */
+  paths: Record<string, string>;
+}
+
+async function seedScenario(language: Language): Promise<Scenario> {
+  const [inviterName, inviteeName] = NAMES[language];
+  const couple = await createCouple({ displayName: inviterName }, { displayName: inviteeName });
+  await seedHistory(couple, language);
+  const { pendingProposal } = await fetchCouple(couple.coupleId);
+  const paths = {
+    home: '/',
+    questions: '/rules/questionnaires/future',
+    review: `/rules/proposals/${pendingProposal?.id}`,
+    quiz: '/quiz',
+    personality: '/personality',
+    situations: '/situations',
+  };
+  return { language, email: couple.invitee.email, paths };
+}
+
 async function captureScreens(
   browser: Browser,
   { directory, ...deviceOptions }: (typeof FORMATS)[number],
-  language: Language,
-  paths: Record<string, string>,
+  { language, email, paths }: Scenario,
 ): Promise<void> {
   const page = await createDevice(browser, { ...deviceOptions, locale: language });
   await page.goto('/');
-  await signIn(page, TEST_LOGINS.ken.email, MESSAGES[language]);
+  await signIn(page, email, MESSAGES[language]);
   for (const [name, path] of Object.entries(paths)) {
     await page.goto(path);
     await page.addStyleTag({ content: '[data-testid="ad-banner"] { display: none }' });
@@ -52,20 +78,12 @@ async function captureScreens(
 async function renderScreenshots(signal: AbortSignal): Promise<void> {
   await buildExport(DEV_EXPORT);
   signal.addEventListener('abort', await startExportServer(DEV_EXPORT));
-  const { coupleId } = await seedSampleData({ usesStandInModel: true });
-  const { pendingProposal } = await fetchCouple(coupleId);
-  const paths = {
-    home: '/',
-    questions: '/rules/questionnaires/future',
-    review: `/rules/proposals/${pendingProposal?.id}`,
-    quiz: '/quiz',
-    personality: '/personality',
-    situations: '/situations',
-  };
+  const scenarios = await Promise.all(LANGUAGES.map(seedScenario));
+
   const browser = await chromium.launch(getLaunchOptions());
   signal.addEventListener('abort', () => browser.close());
   for (const format of FORMATS) {
-    for (const language of LANGUAGES) await captureScreens(browser, format, language, paths);
+    for (const scenario of scenarios) await captureScreens(browser, format, scenario);
   }
 }
 

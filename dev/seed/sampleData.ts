@@ -1,6 +1,7 @@
 import { paths } from '@/domain/paths';
 import type { Household } from '@/domain/rules/household';
 import { indexByKey, type RuleAnswer } from '@/domain/rules/item';
+import type { Language, LocalizedText } from '@/domain/shared/language';
 import { DAY_MS } from '@/domain/shared/time';
 
 import { TEST_LOGINS } from '../logins';
@@ -22,12 +23,21 @@ import { createSavedSuggestion } from './situations';
 
 const HOUSEHOLD_WITH_CHILDREN: Household = { coupleKind: 'married', includesChildren: true };
 
+const PENDING_MESSAGE: LocalizedText = {
+  en: 'A few changes now that I am back at work.',
+  ja: '仕事に復帰したので、少し見直してみたよ。',
+};
+
 function replaceAnswers(answers: RuleAnswer[], replacements: RuleAnswer[]): RuleAnswer[] {
   return [...indexByKey([...answers, ...replacements]).values()];
 }
 
 /** Two versions, a rejection, a counter-proposal and a pending proposal. */
-async function seedRules(couple: LinkedCouple, firstItems: RuleAnswer[]): Promise<void> {
+async function seedRules(
+  couple: LinkedCouple,
+  firstItems: RuleAnswer[],
+  language: Language,
+): Promise<void> {
   const { inviter, invitee } = couple;
   await agreeOnVersion(couple, { items: firstItems });
 
@@ -65,7 +75,7 @@ async function seedRules(couple: LinkedCouple, firstItems: RuleAnswer[]): Promis
   await submitProposal(couple, {
     ...revision,
     baseVersionNo: 2,
-    message: 'A few changes now that I am back at work.',
+    message: PENDING_MESSAGE[language],
     items: replaceAnswers(secondItems, [
       createTemplateAnswer('large-purchases', { optionId: 'from-100000-yen' }),
       createTemplateAnswer('meals', { optionId: 'one-member', memberId: invitee.id }),
@@ -103,9 +113,9 @@ async function seedQuestionnaires(couple: LinkedCouple, answers: RuleAnswer[]): 
 }
 
 /** Gives `couple` something in every shared feature. The invitee has the next turn in each. */
-export async function seedHistory(couple: LinkedCouple): Promise<void> {
+export async function seedHistory(couple: LinkedCouple, language: Language = 'en'): Promise<void> {
   const answers = answerAllQuestions(SAMPLE_HOUSEHOLD, [couple.inviter.id, couple.invitee.id]);
-  await seedRules(couple, answers);
+  await seedRules(couple, answers, language);
   await seedQuestionnaires(couple, answers);
   await playRound(couple);
   await submitQuestions(couple.inviter, await startRound(couple));
@@ -117,12 +127,11 @@ export async function seedHistory(couple: LinkedCouple): Promise<void> {
   await takePersonalityTest(couple.invitee, [2, 1, 3, 2, 4, 4, 4, 4, 5, 2]);
 }
 
-/** Resolves to the couple with history. */
 export async function seedSampleData({
   usesStandInModel,
 }: {
   usesStandInModel: boolean;
-}): Promise<LinkedCouple> {
+}): Promise<void> {
   const { hana, ken, yui, alex, sora } = TEST_LOGINS;
   const [livedInCouple] = await Promise.all([
     createCouple(hana, ken),
@@ -134,5 +143,4 @@ export async function seedSampleData({
     // A real model is not called without the developer asking.
     usesStandInModel && createSavedSuggestion(livedInCouple.invitee),
   ]);
-  return livedInCouple;
 }

@@ -1,4 +1,4 @@
-import { formatYen } from '@/domain/shared/format';
+import { formatDate, formatYen } from '@/domain/shared/format';
 import type { Language, LocalizedText } from '@/domain/shared/language';
 import type { Prompt } from '@/domain/situations/prompt';
 import type { Suggestion } from '@/domain/situations/request';
@@ -16,7 +16,10 @@ const SAMPLE_NOTICE: LocalizedText = {
 
 function createDateSample(day: string): Sample {
   return {
-    title: { en: `Something new on ${day}`, ja: `${day}、はじめてを楽しむ一日` },
+    title: {
+      en: `Something new on ${formatDate(day, 'en')}`,
+      ja: `${formatDate(day, 'ja')}、はじめてを楽しむ一日`,
+    },
     entries: {
       en: [
         [

@@ -12,6 +12,7 @@ export const common = {
   copied: 'Copied. Paste it into a message.',
   showOlder: 'Show older',
   offline: "You're offline. You can still read your data and edit drafts.",
+  offlineSignedOut: "You're offline. Connect to continue.",
   syncFailed: "We couldn't get the latest changes, so this may be out of date.",
   needsConnection: 'This needs a connection',
   needsConnectionHelp: "It isn't stored on this device. It will appear when you're back online.",

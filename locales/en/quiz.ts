@@ -23,6 +23,7 @@ export const quiz = {
     results: 'See how you both did, and the stories behind the answers.',
   },
   start: 'Start new round',
+  goToQuiz: 'Go to Quiz',
   openWriter: 'Start writing',
   openAnswers: 'Start guessing',
   resultsReady: 'Your quiz results are in',

@@ -1,5 +1,6 @@
 export const reviewDate = {
   next: 'Next review: {{date}}',
+  dueSince: 'Review due since {{date}}',
   due: 'Time to look at your rules again',
   dueHelp: 'Do they still fit your life? Read them together when you have a quiet moment.',
   readRules: 'Review our rules',

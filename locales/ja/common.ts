@@ -14,6 +14,7 @@ export const common: Messages['common'] = {
   copied: 'コピーしました。メッセージに貼り付けてください。',
   showOlder: 'さらに表示',
   offline: 'オフラインです。閲覧と下書きの編集はできます。',
+  offlineSignedOut: 'オフラインです。インターネットに接続してください。',
   syncFailed: '最新の内容を取得できませんでした。表示が古い可能性があります。',
   needsConnection: 'インターネット接続が必要です',
   needsConnectionHelp: 'この端末には保存されていません。接続が戻ると表示されます。',

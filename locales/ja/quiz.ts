@@ -24,6 +24,7 @@ export const quiz: Messages['quiz'] = {
     results: 'ふたりの点数と、答えにまつわる思い出を見てみましょう。',
   },
   start: '新しいクイズを始める',
+  goToQuiz: 'クイズへ',
   openWriter: '問題を作る',
   openAnswers: '回答する',
   resultsReady: 'クイズの結果が出ました',

@@ -2,6 +2,7 @@ import type { Messages } from '../en';
 
 export const reviewDate: Messages['reviewDate'] = {
   next: '次の見直し：{{date}}',
+  dueSince: '見直しの時期です（予定日：{{date}}）',
   due: 'ルールを見直す時期です',
   dueHelp: '今の暮らしに合っていますか？落ち着いたときに、ふたりで読み返してみましょう。',
   readRules: 'ルールを読み返す',

@@ -75,6 +75,7 @@ test.describe('faults', { tag: '@faults' }, () => {
     // The banner's icon font cannot load, which must not raise an error.
     await Promise.all([page.waitForEvent('requestfailed'), page.context().setOffline(true)]);
     await expect(getButton(page, 'Sign in')).toBeDisabled();
+    await expect(getOfflineBanner(page)).toContainText('Connect to continue');
   });
 
   test.describe('with agreed rules', () => {

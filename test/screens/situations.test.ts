@@ -1,16 +1,12 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { PlaceholderAd } from '@/dev/client/PlaceholderAd';
 import { callFunction } from '@/lib/firestore/callFunction';
 import { provideServices } from '@/lib/services';
 
 import { act, launchApp, pressControl, screen, typeText } from './support/app';
-
-function emitKeyboardEvent(name) {
-  const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
-  return act(async () => DeviceEventEmitter.emit(name, { endCoordinates }));
-}
+import { emitKeyboardEvent } from './support/keyboard';
 
 async function pickDay(date) {
   if (Platform.OS === 'ios') {

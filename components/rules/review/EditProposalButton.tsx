@@ -8,17 +8,14 @@ import { useDeviceSelector } from '@/lib/stores/core/deviceStore';
 import { ruleDrafts } from '@/lib/stores/ruleDraftStore';
 import { useVersion } from '@/lib/stores/rulesStore';
 
-import { Button } from '../../shared/Button';
+import { Button, type ButtonProps } from '../../shared/Button';
 import { ConfirmButton } from '../../shared/overlays/ConfirmButton';
 
 /** Opens `proposal` in the editor, asking first if that would replace unsent work. */
 export function EditProposalButton({
   proposal,
-  label,
-}: {
-  proposal: RuleProposal;
-  label: string;
-}): ReactNode {
+  ...buttonProps
+}: Pick<ButtonProps, 'label' | 'variant'> & { proposal: RuleProposal }): ReactNode {
   const { t } = useTranslation();
   const { id, coupleId, baseVersionNo } = proposal;
   const baseVersion = useVersion(coupleId, baseVersionNo);
@@ -27,7 +24,6 @@ export function EditProposalButton({
     coupleId,
     (draft) => draft !== null && draft.counterToId !== id && hasUnsentChanges(draft),
   );
-  const buttonProps = { label, variant: 'secondary', className: 'grow' } as const;
 
   function openEditor(): void {
     if (baseVersion.status !== 'ready') return;

@@ -61,7 +61,11 @@ export function ProposalStatusCard({ proposal }: { proposal: RuleProposal }): Re
       )}
       {thread}
       {couple.status === 'active' && (
-        <EditProposalButton proposal={proposal} label={t('rules.review.reopen')} />
+        <EditProposalButton
+          variant="secondary"
+          proposal={proposal}
+          label={t('rules.review.reopen')}
+        />
       )}
     </StatusCard>
   );

@@ -41,14 +41,19 @@ export function ReviewerActions({ proposal }: { proposal: RuleProposal }): React
           isDisabled={!rejection.isAvailable}
           onPress={() => setIsRejecting(true)}
         />
-        <EditProposalButton proposal={proposal} label={t('rules.review.suggestChanges')} />
+        <ConfirmButton
+          className="grow"
+          label={t('rules.review.approve')}
+          title={t('rules.review.approveTitle')}
+          message={t('rules.review.approveHelp', { number: couple.activeVersionNo + 1 })}
+          confirmLabel={t('rules.review.confirmApprove')}
+          onConfirm={approveProposal}
+        />
       </View>
-      <ConfirmButton
-        label={t('rules.review.approve')}
-        title={t('rules.review.approveTitle')}
-        message={t('rules.review.approveHelp', { number: couple.activeVersionNo + 1 })}
-        confirmLabel={t('rules.review.confirmApprove')}
-        onConfirm={approveProposal}
+      <EditProposalButton
+        variant="link"
+        proposal={proposal}
+        label={t('rules.review.suggestChanges')}
       />
       {isRejecting && (
         <ConfirmDialog

@@ -9,6 +9,7 @@ import { IconButton } from '../Button';
 import { ScrollArea } from '../screen/ScrollArea';
 import { Text } from '../Text';
 import { ModalFrame, type OverlayProps } from './ModalFrame';
+import { Footer } from '../screen/Footer';
 
 const SNAP_POINTS = ['94%'];
 
@@ -60,7 +61,7 @@ export function SheetPanel({
               <ScrollArea contentClassName="gap-section px-gutter pb-section">
                 {children}
               </ScrollArea>
-              <View className="border-t border-divider px-gutter py-3">{footer}</View>
+              <Footer>{footer}</Footer>
             </View>
           </BottomSheet>
         </GestureHandlerRootView>

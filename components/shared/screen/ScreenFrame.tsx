@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/lib/navigation';
 
+import { Footer } from './Footer';
 import { IconButton } from '../Button';
 import { Text } from '../Text';
 import { AdSlot } from './AdSlot';
@@ -77,9 +78,7 @@ export function ScreenFrame({
               </View>
             )}
             {children}
-            {footer ? (
-              <View className="gap-2 border-t border-divider px-gutter py-3">{footer}</View>
-            ) : null}
+            {footer ? <Footer>{footer}</Footer> : null}
             {showsAd && <AdSlot />}
           </View>
         </KeyboardAvoidingView>
