@@ -2,10 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { AnswerDifference } from '@/domain/questionnaire/comparison';
+import { type AnswerDifference, findDraftedSide } from '@/domain/questionnaire/comparison';
 import { findQuestion } from '@/domain/rules/bank';
 import { setAnswer, skipQuestions } from '@/domain/rules/draft';
 import type { RuleItem } from '@/domain/rules/item';
+import { useDraftSelector } from '@/lib/stores/core/draftHandle';
 import { useLanguage } from '@/lib/stores/languageStore';
 
 import { useCoupleContext } from '../couple/CoupleContext';
@@ -31,21 +32,19 @@ function AnswerColumn({ name, item }: { name: string; item?: RuleItem }): ReactN
 }
 
 /** Shows both answers, and writes the chosen settlement into the rule draft. */
-export function DifferenceCard({
-  difference: { questionId, ownItem, partnerItem },
-}: {
-  difference: AnswerDifference;
-}): ReactNode {
+export function DifferenceCard({ difference }: { difference: AnswerDifference }): ReactNode {
   const { t } = useTranslation();
   const { userName, partnerName } = useCoupleContext();
+  const { questionId, ownItem, partnerItem } = difference;
   const editor = useAnswerEditor();
-  const [settlement, setSettlement] = useState<Settlement | null>(null);
+  const draftedSide = useDraftSelector(editor, (draft) => findDraftedSide(difference, draft));
+  const [isWritingNew, setIsWritingNew] = useState(false);
   const language = useLanguage();
   const title = (ownItem ?? partnerItem)?.wording?.title[language];
   const question = findQuestion(questionId);
 
   function settleDifference(choice: Settlement): void {
-    setSettlement(choice);
+    setIsWritingNew(choice === 'new');
     if (choice === 'new') return;
     const item = choice === 'own' ? ownItem : partnerItem;
     editor.update((answers) =>
@@ -70,11 +69,11 @@ export function DifferenceCard({
             value,
             label: t(`questionnaire.settlements.${value}`),
           }))}
-          value={settlement}
+          value={isWritingNew ? 'new' : draftedSide}
           onChange={settleDifference}
         />
       )}
-      {question && settlement === 'new' && <QuestionInput question={question} />}
+      {question && isWritingNew && <QuestionInput question={question} />}
     </Card>
   );
 }

@@ -31,7 +31,7 @@ export function RuleCard({ item, onChangeRule }: RuleCardProps): ReactNode {
         {onChangeRule && (
           <View className="-my-2 -mr-2">
             <IconButton
-              icon="pencil-outline"
+              icon="create-outline"
               label={t('rules.changeRule', { title })}
               onPress={() => onChangeRule(item)}
             />

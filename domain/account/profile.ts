@@ -9,7 +9,6 @@ export const MIN_AGE = 18;
 export const MAX_AGE = 100;
 
 export const GENDERS = ['female', 'male', 'other', 'undisclosed'] as const;
-export type Gender = (typeof GENDERS)[number];
 
 const birthYearSchema = createParsedTextSchema(parseBirthYear, 'birthYearFormat').pipe(
   z.number().superRefine((birthYear, context) => {

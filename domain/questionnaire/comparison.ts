@@ -1,5 +1,6 @@
 import type { Questionnaire } from './questionnaire';
-import { indexByKey, type RuleItem } from '../rules/item';
+import type { AnswerSet } from '../rules/draft';
+import { indexByKey, isSameAnswer, type RuleItem } from '../rules/item';
 import { findExampleTranslation } from '../rules/translation';
 import { normalizeInput } from '../shared/text';
 
@@ -55,4 +56,15 @@ export function compareResponses(
     }
   }
   return comparison;
+}
+
+/** Whose answer or skip `draft` holds for `difference`. Null if it holds neither. */
+export function findDraftedSide(
+  { questionId, ownItem, partnerItem }: AnswerDifference,
+  draft: AnswerSet,
+): 'own' | 'partner' | null {
+  const draftedItem = draft.items.find(({ key }) => key === questionId);
+  if (!draftedItem && !draft.skippedQuestionIds.includes(questionId)) return null;
+  if (isSameAnswer(draftedItem, ownItem)) return 'own';
+  return isSameAnswer(draftedItem, partnerItem) ? 'partner' : null;
 }

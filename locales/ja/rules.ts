@@ -51,7 +51,7 @@ export const rules: Messages['rules'] = {
     progress: '{{done}} / {{total}}',
     nextTopic: '次へ：{{topic}}',
     somethingElse: 'その他（自分で書く）',
-    ownAnswer: 'ふたりの言葉で',
+    ownAnswer: '自分の言葉で',
     clausePreview: 'ルールの文面',
     addNote: '補足を書く',
     example: '例',

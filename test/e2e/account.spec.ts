@@ -1,3 +1,4 @@
+import { CONTENT_MAX_WIDTH } from '@/constants/layout';
 import { TEST_PASSWORD } from '@/dev/logins';
 import { createAccount, createUniqueEmail, openLatestMail } from '@/dev/seed/accounts';
 import { createCouple, sendInvite } from '@/dev/seed/couples';
@@ -142,4 +143,12 @@ test('rules and the quiz are locked for a solo user, with a way to link', async 
     await pressButtons(page, 'Link with your partner');
     await expect(getHeading(page, 'Partner link')).toBeVisible();
   }
+});
+
+test('on a wide window, a toast stays in the centered column', async ({ openApp }) => {
+  const viewport = { width: 1280, height: 800 };
+  const page = await openApp(await createAccount(), { path: '/settings/profile', viewport });
+  await pressButtons(page, 'Save profile');
+  const { x } = await getText(page, 'Profile saved').boundingBox();
+  expect(x).toBeGreaterThan((viewport.width - CONTENT_MAX_WIDTH) / 2);
 });

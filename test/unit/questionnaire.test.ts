@@ -1,5 +1,5 @@
 import { createTemplateAnswer } from '@/dev/seed/rules';
-import { compareResponses } from '@/domain/questionnaire/comparison';
+import { compareResponses, findDraftedSide } from '@/domain/questionnaire/comparison';
 import { findQuestion } from '@/domain/rules/bank';
 
 function classifyAnswers(ownFields, partnerFields) {
@@ -45,4 +45,19 @@ test('the same example in two languages is a match with both wordings', () => {
   expect(matches).toMatchObject([
     { body: example.en, translation: { language: 'ja', body: example.ja } },
   ]);
+});
+
+describe('for a question that only the user answered', () => {
+  const ownItem = createTemplateAnswer('meals', { optionId: 'together' });
+
+  test.each([
+    ['that answer', [ownItem], [], 'own'],
+    ['a skip', [], ['meals'], 'partner'],
+    ['another answer', [{ ...ownItem, optionId: 'alternate' }], [], null],
+    ['nothing', [], [], null],
+  ])('finds the side of a draft with %s', (_description, items, skippedQuestionIds, expected) => {
+    expect(findDraftedSide({ questionId: 'meals', ownItem }, { items, skippedQuestionIds })).toBe(
+      expected,
+    );
+  });
 });

@@ -4,13 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
 import { colors } from '@/constants/colors';
-import { spacing } from '@/constants/layout';
+import { CONTENT_MAX_WIDTH, spacing } from '@/constants/layout';
 
 const TOAST_DURATION_MS = 2500;
 const TOAST_OPTIONS = {
   style: { backgroundColor: colors.divider },
   titleStyle: { color: colors.text },
 };
+
+const POSITIONER_STYLE = { maxWidth: CONTENT_MAX_WIDTH, alignSelf: 'center' } as const;
 
 export function ToastLayer(): ReactNode {
   // Above the tab bar, and the footer button or ad that may stand on it.
@@ -22,6 +24,7 @@ export function ToastLayer(): ReactNode {
       // On iOS the full-window overlay would take over VoiceOver until the toast goes.
       fullWindowOverlay={false}
       offset={offset}
+      positionerStyle={POSITIONER_STYLE}
       duration={TOAST_DURATION_MS}
       visibleToasts={1}
       toastOptions={TOAST_OPTIONS}
