@@ -16,6 +16,9 @@ const TOKEN_PATTERN = /\d+(?:[,.]\d+)*|[A-Za-zÀ-ɏ'’]+|[ァ-ヺー]+|[一-鿿
 /** Past this many edits the marks no longer help a reader, and the cost grows quadratically. */
 const MAX_EDIT_LENGTH = 60;
 
+/** A space, comma or particle that both texts share would cut a rewritten phrase into pieces. */
+const CONNECTOR_PATTERN = /^[ 、ぁ-ゖ]$/;
+
 function countCommonPrefix(first: readonly string[], second: readonly string[]): number {
   const index = first.findIndex((token, tokenIndex) => token !== second[tokenIndex]);
   return index === -1 ? first.length : index;
@@ -55,9 +58,9 @@ export function diffText(beforeText: string, afterText: string): TextDiff {
   const before: TextSegment[] = [];
   const after: TextSegment[] = [];
   for (const [index, { value, added, removed }] of edits.entries()) {
-    // A space that both texts share would otherwise cut a rewritten phrase into single words.
-    const isSpaceBetweenEdits = index > 0 && index < edits.length - 1 && value.join('') === ' ';
-    const isChanged = added || removed || isSpaceBetweenEdits;
+    const isBetweenEdits = index > 0 && index < edits.length - 1;
+    const isChanged =
+      added || removed || (isBetweenEdits && CONNECTOR_PATTERN.test(value.join('')));
     if (!added) appendSegment(before, value, isChanged);
     if (!removed) appendSegment(after, value, isChanged);
   }

@@ -74,6 +74,7 @@ test.each([
     'Ken is responsible for the dishes.',
     ['Ken is responsible for'],
   ],
+  ['掃除は花が担当する。', '掃除は健太が手配する。', ['健太が手配']],
   ['家計は毎月確認する。', '家計はノートで毎月確認する。', ['ノートで']],
   ['毎月3万円を貯蓄する。', '毎月5万円を貯蓄する。', ['5']],
 ])('from %j to %j, the marked words are %j', (before, after, expected) => {
