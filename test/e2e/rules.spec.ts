@@ -150,6 +150,21 @@ test('submitting scrolls to the first unanswered required question', async ({ op
   ).toBeInViewport();
 });
 
+test('a rule added earlier does not pull the editor away from a required question', async ({
+  openApp,
+}) => {
+  const page = await openApp((await createCouple()).inviter);
+  await startFirstDraft(page);
+  await getRadio(page, /^Divorce/).click();
+  await addCustomRule(page, 'Records', 'We each keep our own records.');
+  await pressButtons(page, 'Submit to partner', 'Skip the rest of this topic');
+  // The editor scrolls a frame after it renders, and the question starts out near the top.
+  await expect(getHeading(page, 'Edit rules')).not.toBeInViewport();
+  await expect(
+    getText(getGroup(page, 'Talking first'), 'Answer this question or skip it.'),
+  ).toBeInViewport();
+});
+
 test('reopening a skipped card restores its text', async ({ openApp }) => {
   const page = await openApp((await createCouple()).inviter);
   await startFirstDraft(page);

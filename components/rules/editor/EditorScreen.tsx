@@ -51,6 +51,7 @@ function DraftEditor({
 
   function showProblem(newProblem: DraftProblem | null): void {
     setProblem(newProblem);
+    setTargetKey(undefined);
     if (newProblem?.target) setTopic(newProblem.target.topic);
   }
 
