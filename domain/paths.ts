@@ -3,9 +3,12 @@ export const paths = {
   user: (userId: string): string => `users/${userId}`,
   personalityResult: (userId: string): string => `users/${userId}/personalityResults/latest`,
   situationRequests: (userId: string): string => `users/${userId}/situationRequests`,
+  situationRequest: ({ userId, id }: { userId: string; id: string }): string =>
+    `${paths.situationRequests(userId)}/${id}`,
   usage: (userId: string): string => `usage/${userId}`,
   deletedUser: (userId: string): string => `deletedUsers/${userId}`,
   invites: (): string => 'invites',
+  invite: (inviteId: string): string => `${paths.invites()}/${inviteId}`,
   blocks: (): string => 'blocks',
   couples: (): string => 'couples',
   couple: (coupleId: string): string => `couples/${coupleId}`,

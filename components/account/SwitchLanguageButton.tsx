@@ -13,7 +13,6 @@ export function SwitchLanguageButton(): ReactNode {
   return (
     <Button
       variant="link"
-
       label={t(`settings.languages.${otherLanguage}`)}
       onPress={() => setLanguagePreference(otherLanguage)}
     />

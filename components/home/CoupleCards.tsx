@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getQuestionnaireStage } from '@/domain/questionnaire/questionnaire';
-import { getQuizStage } from '@/domain/quiz/stage';
+import { getUnansweredQuestionnaires } from '@/domain/questionnaire/questionnaire';
+import { getQuizStage, isUsersQuizTurn } from '@/domain/quiz/stage';
 import { openInTab } from '@/lib/navigation';
 
 import { OutcomeCards } from './OutcomeCards';
@@ -18,19 +18,17 @@ export function CoupleCards(): ReactNode {
   const { t } = useTranslation();
   const { couple, userId } = useCoupleContext();
   const quizStage = getQuizStage(couple, userId);
-  const unansweredQuestionnaires = couple.questionnaires.filter(
-    (summary) => getQuestionnaireStage(summary, userId) === 'answering',
-  );
+
   return (
     <>
       <LinkedCard />
       <OutcomeCards />
       <PendingProposalCard />
       <RejectedProposalCard />
-      {unansweredQuestionnaires.map((summary) => (
+      {getUnansweredQuestionnaires(couple.questionnaires, userId).map((summary) => (
         <QuestionnaireStatusCard key={summary.id} summary={summary} />
       ))}
-      {(quizStage === 'writing' || quizStage === 'answering') && (
+      {isUsersQuizTurn(couple, userId) && (
         <NavigationCard
           tone="quiz"
           icon="chatbubbles-outline"

@@ -29,12 +29,7 @@ function StartButton({ topic, household }: { topic: Topic; household?: Household
         household,
       }),
   );
-  return (
-    <ActionButton
-      action={{ ...start, isAvailable: start.isAvailable && household !== undefined }}
-      label={t('questionnaire.start')}
-    />
-  );
+  return <ActionButton action={start} isDisabled={!household} label={t('questionnaire.start')} />;
 }
 
 export function StartScreen({ topic }: { topic: Topic }): ReactNode {

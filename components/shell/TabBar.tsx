@@ -67,7 +67,7 @@ function TabButton({ tab, isSelected, isUsersTurn, onPress }: TabButtonProps): R
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        className="web:text-[length:min(0.6875rem,13px,3.5vw)] web:leading-snug"
+        className="web:text-[length:min(theme(fontSize.tab),13px,3.5vw)] web:leading-snug"
         maxFontSizeMultiplier={MAX_LABEL_SCALE}
       >
         {title}

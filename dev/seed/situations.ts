@@ -47,7 +47,7 @@ export async function createSavedSuggestion(
   const situationRequestsRevision = incrementRevision(user.situationRequestsRevision);
   await adminDatabase
     .batch()
-    .update(adminDatabase.doc(`${paths.situationRequests(account.id)}/${request.id}`), {
+    .update(adminDatabase.doc(paths.situationRequest(request)), {
       saved: true,
       expiresAt: FieldValue.delete(),
       revision: situationRequestsRevision.revision,

@@ -41,9 +41,16 @@ export function getQuestionnaireStage(
   return summary.submittedIds.includes(userId) ? 'waiting' : 'answering';
 }
 
+export function getUnansweredQuestionnaires(
+  summaries: QuestionnaireSummary[],
+  userId: string,
+): QuestionnaireSummary[] {
+  return summaries.filter((summary) => getQuestionnaireStage(summary, userId) === 'answering');
+}
+
 export function isUsersQuestionnaireTurn(
   summaries: QuestionnaireSummary[],
   userId: string,
 ): boolean {
-  return summaries.some((summary) => getQuestionnaireStage(summary, userId) === 'answering');
+  return getUnansweredQuestionnaires(summaries, userId).length > 0;
 }

@@ -1,12 +1,13 @@
 import { findQuestion } from './bank';
 import type { RuleAnswer, Translation } from './item';
-import { detectLanguage, getOtherLanguage } from '../shared/language';
+import { detectLanguage, getOtherLanguage, LANGUAGES } from '../shared/language';
 
 /** The bank's own translation, if `answer` is its question's example word for word. */
 export function findExampleTranslation({ key, body }: RuleAnswer): Translation | null {
   const question = findQuestion(key);
-  const language = detectLanguage(body);
-  if (question?.kind !== 'text' || question.example[language] !== body.trim()) return null;
+  if (question?.kind !== 'text') return null;
+  const language = LANGUAGES.find((candidate) => question.example[candidate] === body.trim());
+  if (!language) return null;
 
   const otherLanguage = getOtherLanguage(language);
   return { language: otherLanguage, title: '', body: question.example[otherLanguage] };

@@ -14,10 +14,6 @@ import { loadFirebase, type Observer, type Unsubscribe } from '../firebase/clien
 
 type RequestKey = Pick<SituationRequest, 'userId' | 'id'>;
 
-function getRequestPath({ userId, id }: RequestKey): string {
-  return `${paths.situationRequests(userId)}/${id}`;
-}
-
 /** Runs `write` together with a change of the collection's revision, and resolves to that revision. */
 function writeWithRevision(
   request: RequestKey,
@@ -29,7 +25,11 @@ function writeWithRevision(
     const user = userSchema.parse((await transaction.get(userReference)).data());
     const situationRequestsRevision = getNextRevision(user.situationRequestsRevision);
     transaction.update(userReference, { situationRequestsRevision });
-    write(transaction, getReference(getRequestPath(request)), situationRequestsRevision.revision);
+    write(
+      transaction,
+      getReference(paths.situationRequest(request)),
+      situationRequestsRevision.revision,
+    );
     return situationRequestsRevision.revision;
   });
 }
@@ -38,7 +38,10 @@ export function watchSituationRequest(
   request: RequestKey,
   observer: Observer<SituationRequest | null>,
 ): Unsubscribe {
-  return watchDocument({ path: getRequestPath(request), schema: situationRequestSchema }, observer);
+  return watchDocument(
+    { path: paths.situationRequest(request), schema: situationRequestSchema },
+    observer,
+  );
 }
 
 export async function saveSituationRequest(request: RequestKey): Promise<number> {

@@ -5,13 +5,14 @@ import { FailureNotice } from './FailureNotice';
 import { Button, type ButtonProps } from '../Button';
 import type { Action } from './useAction';
 
-interface ActionButtonProps extends Omit<ButtonProps, 'onPress' | 'isBusy' | 'isDisabled'> {
+interface ActionButtonProps extends Omit<ButtonProps, 'onPress' | 'isBusy'> {
   action: Action<[]>;
 }
 
 /** Runs `action`, and shows its failure above the button. */
 export function ActionButton({
   action,
+  isDisabled,
   className = '',
   ...buttonProps
 }: ActionButtonProps): ReactNode {
@@ -22,7 +23,7 @@ export function ActionButton({
         {...buttonProps}
         onPress={action.run}
         isBusy={action.isBusy}
-        isDisabled={!action.isAvailable}
+        isDisabled={isDisabled || !action.isAvailable}
       />
     </View>
   );

@@ -16,6 +16,7 @@ interface FormOptions<Values, Output> extends ActionOptions {
 /** As an action, the form validates and then submits. */
 export interface Form<Values> extends Action<[]> {
   api: AnyFormApi;
+  /** Carries `Values`, against which the compiler checks field names. */
   defaultValues: Values;
   /** Each mounted field's function for taking focus, keyed by field name. */
   focusHandlers: Map<string, () => void>;

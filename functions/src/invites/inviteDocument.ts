@@ -11,13 +11,13 @@ import type { Caller } from '../shared/defineCallable';
 const RETENTION_AFTER_EXPIRY_MS = 30 * DAY_MS;
 
 export function readInvite(transaction: Transaction, inviteId: string): Promise<Invite | null> {
-  return readDocument(transaction, `${paths.invites()}/${inviteId}`, inviteSchema);
+  return readDocument(transaction, paths.invite(inviteId), inviteSchema);
 }
 
 /** Adds `purgeAt`, at which the TTL policy deletes the invite and the addresses in it. */
 export function writeInvite(transaction: Transaction, invite: Invite): void {
   const purgeAt = new Date(invite.expiresAt + RETENTION_AFTER_EXPIRY_MS);
-  writeDocument(transaction, `${paths.invites()}/${invite.id}`, { ...invite, purgeAt });
+  writeDocument(transaction, paths.invite(invite.id), { ...invite, purgeAt });
 }
 
 export function querySentInvites(userId: string): Query {

@@ -22,10 +22,6 @@ import {
 
 const UNSAVED_LIFETIME_MS = 30 * DAY_MS;
 
-function getRequestPath({ userId, id }: SituationRequest): string {
-  return `${paths.situationRequests(userId)}/${id}`;
-}
-
 function hasSameContent(stored: SituationRequest, retry: SituationRequest): boolean {
   return (
     stored.kind === retry.kind &&
@@ -36,7 +32,7 @@ function hasSameContent(stored: SituationRequest, retry: SituationRequest): bool
 
 /** Stores the pending `request` and reserves allowance. On a retry, returns the stored request. */
 export function reserveRequest(request: SituationRequest): Promise<SituationRequest | null> {
-  const path = getRequestPath(request);
+  const path = paths.situationRequest(request);
   return getDatabase().runTransaction(async (transaction) => {
     const [storedRequest, usage] = await Promise.all([
       readDocument(transaction, path, situationRequestSchema),
@@ -63,7 +59,7 @@ export function settleRequest(
   request: SituationRequest,
   reply: ModelReply | null,
 ): Promise<SituationRequest> {
-  const path = getRequestPath(request);
+  const path = paths.situationRequest(request);
   const hasSafetyConcern = reply === 'safetyConcern';
   const suggestion = hasSafetyConcern ? null : reply;
   const result = {
