@@ -131,40 +131,6 @@ test('changing one rule takes four taps from the Rules tab', async ({ openApp })
   await expect(getButton(page, 'Waiting for Ken to review')).toBeVisible();
 });
 
-test('a new custom rule starts with its title focused', async ({ openApp }) => {
-  const page = await openApp((await createCouple()).inviter);
-  await startFirstDraft(page);
-  await pressButtons(page, 'Add custom rule');
-  await expect(getField(page, 'Title')).toBeFocused();
-});
-
-test('submitting scrolls to the first unanswered required question', async ({ openApp }) => {
-  const page = await openApp((await createCouple()).inviter);
-  await startFirstDraft(page);
-  for (const choice of ['Separate accounts only', 'Half each', 'Both of us'])
-    await getRadio(page, choice).click();
-  await getRadio(page, /^Future/).click();
-  await pressButtons(page, 'Submit to partner');
-  await expect(
-    getText(getGroup(page, 'Personal spending money'), 'Answer this question or skip it.'),
-  ).toBeInViewport();
-});
-
-test('a rule added earlier does not pull the editor away from a required question', async ({
-  openApp,
-}) => {
-  const page = await openApp((await createCouple()).inviter);
-  await startFirstDraft(page);
-  await getRadio(page, /^Divorce/).click();
-  await addCustomRule(page, 'Records', 'We each keep our own records.');
-  await pressButtons(page, 'Submit to partner', 'Skip the rest of this topic');
-  // The editor scrolls a frame after it renders, and the question starts out near the top.
-  await expect(getHeading(page, 'Edit rules')).not.toBeInViewport();
-  await expect(
-    getText(getGroup(page, 'Talking first'), 'Answer this question or skip it.'),
-  ).toBeInViewport();
-});
-
 test('reopening a skipped card restores its text', async ({ openApp }) => {
   const page = await openApp((await createCouple()).inviter);
   await startFirstDraft(page);

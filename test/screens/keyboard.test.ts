@@ -1,10 +1,18 @@
-import { waitFor } from 'expo-router/testing-library';
+import { waitFor, within } from 'expo-router/testing-library';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 
 import { act, fireEvent, launchSignedOut, screen } from './support/app';
 import { emitKeyboardEvent, KEYBOARD_FRAME } from './support/keyboard';
+
+const HEADER_HEIGHT = 100;
+
+/** Jest's views have no layout. */
+function placeView({ instance }, { top, height }) {
+  instance.isConnected = true;
+  instance.getBoundingClientRect = () => ({ top, bottom: top + height });
+}
 
 function emitLayout(element, height) {
   const event = {
@@ -25,10 +33,15 @@ test('a screen gives up the space that the keyboard takes', async () => {
 
 test('the focused field and the button below it scroll into the space that is left', async () => {
   const [fieldTop, fieldHeight] = [600, 80];
-  View.prototype.measureLayout.mockImplementation((_parent, onResult) =>
-    onResult(0, fieldTop, 390, fieldHeight),
-  );
   await launchSignedOut();
+  const [content, field] = screen
+    .UNSAFE_getByType(ScrollView)
+    .findAllByType(View)
+    .filter(
+      (view) => view.props.collapsable === false && within(view).queryByLabelText('Password'),
+    );
+  placeView(content, { top: HEADER_HEIGHT, height: 900 });
+  placeView(field, { top: HEADER_HEIGHT + fieldTop, height: fieldHeight });
   await act(async () => fireEvent(screen.getByLabelText('Password'), 'focus'));
 
   await emitLayout(screen.UNSAFE_getByType(ScrollView), KEYBOARD_FRAME.screenY);

@@ -42,17 +42,18 @@ export function ScrollArea({
         return () => pinnedViews.current.delete(view);
       },
       revealView: (view) => {
-        // Waits a frame, so that the view's new size is laid out.
+        // Scrolls before the view is painted. A browser's `measureLayout` answers a frame later,
+        // which shows as a jump and can freeze Chromium while it draws what is off screen.
         requestAnimationFrame(() => {
-          if (!contentRef.current) return;
-          view?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-            const { offset, height: viewportHeight } = viewport.current;
-            const minOffset = top + height + REVEAL_MARGIN - viewportHeight;
-            const maxOffset = Math.max(0, top - spacing.section);
-            scrollRef.current?.scrollTo({
-              y: Math.min(Math.max(offset, minOffset), maxOffset),
-              animated: false,
-            });
+          if (!view?.isConnected || !contentRef.current) return;
+          const contentTop = contentRef.current.getBoundingClientRect().top;
+          const { top, bottom } = view.getBoundingClientRect();
+          const { offset, height: viewportHeight } = viewport.current;
+          const minOffset = bottom - contentTop + REVEAL_MARGIN - viewportHeight;
+          const maxOffset = Math.max(0, top - contentTop - spacing.section);
+          scrollRef.current?.scrollTo({
+            y: Math.min(Math.max(offset, minOffset), maxOffset),
+            animated: false,
           });
         });
       },
