@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import { createCouple } from '@/dev/seed/couples';
+import { agreeOnVersion, createCustomAnswer } from '@/dev/seed/rules';
 
 import {
   expect,
@@ -52,6 +53,16 @@ test('a new custom rule appears in view and does not jump', async ({ openApp }) 
   await pressButtons(page, 'Add custom rule');
   expect(uniq(await getPositions())).toHaveLength(1);
   await expect(getGroup(page, 'New rule')).toBeInViewport({ ratio: 1 });
+});
+
+test('the editor opens at the chosen rule and does not jump', async ({ openApp }) => {
+  const couple = await createCouple();
+  await agreeOnVersion(couple, { items: [createCustomAnswer('Sundays', 'We cook together.')] });
+  const page = await openApp(couple.inviter, { path: '/rules' });
+  const getPositions = await recordPositions(page, '[aria-label="Sundays"]:has(textarea)');
+  await pressButtons(page, 'Change “Sundays”');
+  expect(uniq(await getPositions())).toHaveLength(1);
+  await expect(getField(page, 'Rule')).toBeInViewport({ ratio: 1 });
 });
 
 test('submitting scrolls to the first unanswered required question', async ({ openApp }) => {
